@@ -1,7 +1,7 @@
 import js from '@eslint/js';
+import { defineConfig, globalIgnores } from 'eslint/config';
 import importPlugin from 'eslint-plugin-import';
 import reactHooks from 'eslint-plugin-react-hooks';
-import { defineConfig, globalIgnores } from 'eslint/config';
 import tseslint from 'typescript-eslint';
 
 const TEST_FILES = ['**/*.{test,spec}.{ts,tsx}', '**/test/**', 'e2e/**', 'bench/**'];
@@ -36,7 +36,6 @@ export default defineConfig(
   tseslint.configs.recommended,
   importPlugin.flatConfigs.typescript,
   {
-    plugins: { import: importPlugin },
     settings: {
       'import/internal-regex': '^@/',
       'import/ignore': ['node_modules'],

@@ -1,0 +1,3 @@
+export type { ColorName, Palette } from './palettes';
+export * from './tokens';
+export * from './useTheme';
