@@ -1,0 +1,25 @@
+const ESM_ONLY_PACKAGES = [
+  'delaunator',
+  'geokdbush',
+  'iso-3166',
+  'kdbush',
+  'robust-predicates',
+  'tinyqueue',
+];
+
+module.exports = {
+  testRegex: '\\.spec\\.ts$',
+  transform: {
+    '\\.[jt]s$': [
+      '@swc/jest',
+      {
+        jsc: {
+          parser: { syntax: 'typescript', decorators: true },
+          transform: { legacyDecorator: true, decoratorMetadata: true },
+          target: 'es2022',
+        },
+      },
+    ],
+  },
+  transformIgnorePatterns: [`/node_modules/(?!(${ESM_ONLY_PACKAGES.join('|')})/)`],
+};

@@ -1,0 +1,4 @@
+export abstract class HealthProbe {
+  /** Whether the engines can answer requests now. */
+  abstract isHealthy(): Promise<boolean>;
+}
