@@ -49,7 +49,7 @@ export default defineConfig(
         'error',
         {
           groups: ['builtin', 'external', 'internal', ['parent', 'sibling', 'index']],
-          pathGroups: [{ pattern: '@thereby/**', group: 'external' }],
+          pathGroups: [{ pattern: '@{thereby,test}/**', group: 'external' }],
           'newlines-between': 'always',
           alphabetize: { order: 'asc', caseInsensitive: true },
         },

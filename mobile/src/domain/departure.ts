@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 
 import { clockReadingSchema, toInstant } from './clock';
+import { describeDuration, MINUTES_PER_DAY } from './duration';
 
 /** `zone` is the device's zone when the trip was planned. */
 export const departureSchema = v.variant('mode', [
@@ -33,4 +34,10 @@ export function getDepartureInstant(departure: Departure, startZone: string, now
 
 export function getPlanningZone(departure: Departure, deviceZone: string): string {
   return departure.mode === 'now' ? deviceZone : departure.zone;
+}
+
+/** "3 h", or "12 days" once hours stop being useful. */
+export function describeElapsed(minutes: number): string {
+  const dayCount = Math.floor(minutes / MINUTES_PER_DAY);
+  return dayCount >= 2 ? `${dayCount} days` : describeDuration(minutes);
 }

@@ -27,3 +27,11 @@ export type Settings = v.InferOutput<typeof settingsSchema>;
 export function createFirstRunSettings(system: MeasurementSystem): Settings {
   return { defaultUnit: system === 'metric' ? 'km' : 'mi', defaultIncrement: FIRST_RUN_INCREMENT };
 }
+
+/** The next increment, or `null` at a limit. */
+export function stepChartIncrement(text: string, direction: 1 | -1): number | null {
+  const increment = Number(text) + direction;
+  const isPastLimit =
+    direction > 0 ? increment > MAX_CHART_INCREMENT : increment < MIN_CHART_INCREMENT;
+  return isPastLimit ? null : increment;
+}

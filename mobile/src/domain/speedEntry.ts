@@ -5,7 +5,7 @@ import { calculateChartDriveMinutes, calculateDriveMinutes } from './trip';
 import { getShownText, type TripDraft } from './tripDraft';
 import { getRouteSpeed, type TripRoute } from './tripRoute';
 import { validateTrip } from './tripValidation';
-import type { DistanceUnit } from './units';
+import { type DistanceUnit, getOtherDistanceUnit, SPEED_LABELS } from './units';
 
 export interface SpeedPreset {
   label: string;
@@ -41,6 +41,13 @@ export function stepSpeed(shownText: string, unit: DistanceUnit, direction: 1 | 
   if (speed === null) return HIGHWAY_PRESET[unit];
   if (direction > 0) return speed < MAX_SPEED ? Math.floor(speed) + 1 : null;
   return speed > 1 ? Math.ceil(speed) - 1 : null;
+}
+
+/** "104.6 km/h" while the toggle is on mi, and the reverse. */
+export function formatOtherUnitSpeed(draft: TripDraft): string {
+  const otherUnit = getOtherDistanceUnit(draft.distanceUnit);
+  const text = getShownText({ ...draft, distanceUnit: otherUnit }, 'speed');
+  return `${parseNumber(text) === null ? '–' : text} ${SPEED_LABELS[otherUnit]}`;
 }
 
 /** Whether a valid speed typed in mph was probably meant as km/h. */

@@ -3,6 +3,7 @@ import * as v from 'valibot';
 import { numberTextSchema } from './numberText';
 
 export const MAX_STOP_COUNT = 9;
+export const STOP_LIMIT_MESSAGE = `Up to ${MAX_STOP_COUNT} stops`;
 export const STOP_MODES = ['average', 'each'] as const;
 
 export type StopMode = (typeof STOP_MODES)[number];

@@ -1,6 +1,6 @@
 import Fraction from 'fraction.js';
 
-import { shiftClockReading, shiftInstant, toClockReading } from './clock';
+import { type ClockReading, shiftClockReading, shiftInstant, toClockReading } from './clock';
 import { MINUTES_PER_DAY, MINUTES_PER_HOUR } from './duration';
 import { roundHalfUp, toExact } from './exact';
 import { calculateLitres, ECONOMY_VOLUME_UNITS, resolvePriceUnit } from './fuel';
@@ -59,6 +59,10 @@ export function calculateArrival(input: TripInput, totalMin: number): Arrival {
   const arriveStart = toClockReading(instant, input.startZone);
   const offsetMinutes = Math.round(input.tzOffsetHours * MINUTES_PER_HOUR);
   return { totalMin, arriveStart, arriveDest: shiftClockReading(arriveStart, offsetMinutes) };
+}
+
+export function getDepartureReading(input: TripInput): ClockReading {
+  return toClockReading(Date.parse(input.departure), input.startZone);
 }
 
 export function getArrivalInstant({ input, result }: CalculatedTrip): number {

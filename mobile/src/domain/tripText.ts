@@ -1,4 +1,3 @@
-import { toClockReading } from './clock';
 import { formatDate, formatTime } from './clockFormat';
 import { describeDuration, formatDuration } from './duration';
 import { toExact } from './exact';
@@ -13,7 +12,7 @@ import {
   formatVolume,
 } from './quantityFormat';
 import { getUtcOffset } from './timeZones';
-import { getArrivalInstant } from './trip';
+import { getArrivalInstant, getDepartureReading } from './trip';
 import type { CalculatedTrip } from './tripRecords';
 import { convertUnit, ECONOMY_LABELS } from './units';
 
@@ -72,11 +71,16 @@ export function composeArrivalMessage(
     input.tzOffsetHours === 0
       ? ''
       : `, destination time (${describeReading(result.arriveStart)} at the start)`;
-  const departure = toClockReading(Date.parse(input.departure), input.startZone);
+  const departure = getDepartureReading(input);
   const details = [
     `${formatDistance(input.distance, input.distanceUnit)} at ${formatSpeed(input.speed, input.distanceUnit)}`,
     describeStopCount(input.stopCount).toLowerCase(),
     `${formatDuration(result.totalMin)} in all`,
   ];
   return `${arrival}${zones}.\nLeaving ${describeReading(departure)}: ${details.join(', ')}.`;
+}
+
+export function describeArrivalChange(minutes: number): string {
+  if (minutes === 0) return 'Your arrival has not moved.';
+  return `You now arrive ${describeDuration(minutes)} ${minutes > 0 ? 'later' : 'earlier'}.`;
 }

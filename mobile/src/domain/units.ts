@@ -34,6 +34,8 @@ const BASE_FACTORS: Record<Unit, Fraction> = {
   ukGallon: LITRES_PER_UK_GALLON,
 };
 
+export const DISTANCE_NAMES: Record<DistanceUnit, string> = { mi: 'miles', km: 'kilometres' };
+
 export const SPEED_LABELS: Record<DistanceUnit, string> = { mi: 'mph', km: 'km/h' };
 
 export const ECONOMY_LABELS: Record<EconomyUnit, string> = {

@@ -1,0 +1,26 @@
+import { type ComponentType, createContext, useContext } from 'react';
+
+import type { DeviceLocale } from '@/domain/locale';
+
+import type { DateTimePickerProps } from './dateTimePicker';
+import type { LinkService } from './links';
+import type { KeyValueStorage } from './storage';
+
+/** All that the app needs from outside itself. An entry point supplies it. */
+export interface Services {
+  storage: KeyValueStorage;
+  getLocale: () => DeviceLocale;
+  links: LinkService;
+  shareText: (text: string) => Promise<void>;
+  copyText: (text: string) => Promise<void>;
+  hideSplash: () => void;
+  DateTimePicker: ComponentType<DateTimePickerProps>;
+}
+
+export const ServicesContext = createContext<Services | null>(null);
+
+export function useServices(): Services {
+  const services = useContext(ServicesContext);
+  if (!services) throw new Error('useServices was called outside ServicesContext');
+  return services;
+}

@@ -1,0 +1,21 @@
+import { type Settings, settingsSchema } from '@/domain/settings';
+import { type TripInput, tripInputSchema } from '@/domain/tripRecords';
+import type { KeyValueStorage } from '@/services/storage';
+import { createSchemaParser, createStoredRecord, type StoredRecord } from '@/services/storedRecord';
+
+/** Everything that the app stores on the device. */
+export interface Records {
+  lastTripInput: StoredRecord<TripInput>;
+  settings: StoredRecord<Settings>;
+}
+
+export function createRecords(storage: KeyValueStorage): Records {
+  return {
+    lastTripInput: createStoredRecord(
+      storage,
+      'lastTripInput',
+      createSchemaParser(tripInputSchema),
+    ),
+    settings: createStoredRecord(storage, 'settings', createSchemaParser(settingsSchema)),
+  };
+}
