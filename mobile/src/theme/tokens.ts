@@ -33,6 +33,7 @@ export const typography = {
   strong: { fontFamily: fonts.semiBold, fontSize: 16, lineHeight: 22 },
   body: { fontFamily: fonts.medium, fontSize: 16, lineHeight: 22 },
   label: { fontFamily: fonts.semiBold, fontSize: 14, lineHeight: 20 },
+  strongHint: { fontFamily: fonts.bold, fontSize: 13, lineHeight: 18 },
   hint: { fontFamily: fonts.medium, fontSize: 13, lineHeight: 18 },
 } as const satisfies Record<string, TextStyle>;
 

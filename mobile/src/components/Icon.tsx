@@ -1,0 +1,18 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
+import type { ReactElement } from 'react';
+
+import { type ColorName, sizes, useTheme } from '@/theme';
+
+export type IconName = keyof typeof Ionicons.glyphMap;
+
+interface IconProps {
+  name: IconName;
+  color?: ColorName;
+  size?: number;
+}
+
+/** Decorative: the control around it carries the accessible name. */
+export function Icon({ name, color = 'action', size = sizes.icon }: IconProps): ReactElement {
+  const { colors } = useTheme();
+  return <Ionicons name={name} color={colors[color]} size={size} aria-hidden />;
+}
