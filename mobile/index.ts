@@ -1,0 +1,26 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { registerRootComponent } from 'expo';
+import * as SplashScreen from 'expo-splash-screen';
+import { createElement } from 'react';
+import { Platform } from 'react-native';
+
+import { App } from '@/App';
+import { AndroidDateTimePicker } from '@/platform/dateTimePicker/AndroidDateTimePicker';
+import { IosDateTimePicker } from '@/platform/dateTimePicker/IosDateTimePicker';
+import { getDeviceLocale } from '@/platform/deviceLocale';
+import { systemLinks } from '@/platform/links';
+import { copyText, shareText } from '@/platform/textSharing';
+import type { Services } from '@/services/services';
+
+const services: Services = {
+  storage: AsyncStorage,
+  getLocale: getDeviceLocale,
+  links: systemLinks,
+  shareText,
+  copyText,
+  hideSplash: SplashScreen.hide,
+  DateTimePicker: Platform.OS === 'ios' ? IosDateTimePicker : AndroidDateTimePicker,
+};
+
+void SplashScreen.preventAutoHideAsync();
+registerRootComponent(() => createElement(App, { services }));

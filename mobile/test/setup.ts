@@ -1,0 +1,10 @@
+import 'react-native-gesture-handler/jestSetup';
+
+import fc from 'fast-check';
+
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
+);
+
+fc.configureGlobal({ seed: 20270108, numRuns: 200 });
