@@ -1,13 +1,10 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
 import type { ClockReading } from '@/domain/clock';
 import { formatDate, formatDateTime, getTimeParts } from '@/domain/clockFormat';
 import type { DeviceLocale } from '@/domain/locale';
 
-import { AppText } from './AppText';
-
-const MAX_DIGIT_SCALE = 1.2;
+import { SignFigure } from './SignFigure';
 
 interface SignTimeProps {
   /** "There by". */
@@ -28,31 +25,14 @@ export function SignTime({
   size = 'large',
 }: SignTimeProps): ReactElement {
   const { digits, period } = getTimeParts(reading, locale);
-  const isLarge = size === 'large';
-  const captionVariant = isLarge ? 'body' : 'hint';
   return (
-    <View
-      accessible
-      role="group"
+    <SignFigure
+      lead={lead}
+      value={digits}
+      suffix={period}
+      caption={`${formatDate(reading, locale)} · ${zoneLabel}`}
       aria-label={`${lead} ${formatDateTime(reading, locale)}, ${zoneLabel}`}
-    >
-      <AppText variant={captionVariant} color="onSign">
-        {lead}
-      </AppText>
-      <AppText
-        variant={isLarge ? 'sign' : 'title'}
-        color="onSign"
-        maxFontSizeMultiplier={MAX_DIGIT_SCALE}
-      >
-        {digits}
-        {period && (
-          <AppText variant={isLarge ? 'title' : 'heading'} color="onSign">{` ${period}`}</AppText>
-        )}
-      </AppText>
-      <AppText
-        variant={captionVariant}
-        color="onSign"
-      >{`${formatDate(reading, locale)} · ${zoneLabel}`}</AppText>
-    </View>
+      size={size}
+    />
   );
 }

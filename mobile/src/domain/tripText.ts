@@ -47,15 +47,22 @@ export function describeFuelWorking(
   ];
 }
 
-/** Explains an arrival that differs from departure plus total time. `null` when it does not. */
-export function describeClockChange(trip: CalculatedTrip): string | null {
-  const { startZone, departure } = trip.input;
-  const change =
-    getUtcOffset(startZone, getArrivalInstant(trip)) -
-    getUtcOffset(startZone, Date.parse(departure));
+/** `null` when the clocks of `zone` do not change between the two instants. */
+export function describeClockChangeBetween(
+  zone: string | undefined,
+  departure: number,
+  arrival: number,
+): string | null {
+  const change = getUtcOffset(zone, arrival) - getUtcOffset(zone, departure);
   if (change === 0) return null;
   const direction = change > 0 ? 'forward' : 'back';
   return `The clocks go ${direction} ${describeDuration(change)} on the way. That is included.`;
+}
+
+/** Explains an arrival that differs from departure plus total time. `null` when it does not. */
+export function describeClockChange(trip: CalculatedTrip): string | null {
+  const { startZone, departure } = trip.input;
+  return describeClockChangeBetween(startZone, Date.parse(departure), getArrivalInstant(trip));
 }
 
 /** The arrival as a message to the people who are waiting. */

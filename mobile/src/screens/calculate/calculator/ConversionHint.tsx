@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { FieldHint } from '@/components/fields/FieldHint';
+import { KeepNumbersHint } from '@/components/fields/KeepNumbersHint';
 import { isConverted, type MeasureField } from '@/domain/tripDraft';
 import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
 import { numbersKept, selectDraft, selectToggledFields } from '@/store/tripSlice';
@@ -19,9 +19,5 @@ export function ConversionHint({ field, unitLabel }: ConversionHintProps): React
     ),
   );
   if (firstConvertedField !== field) return null;
-  return (
-    <FieldHint action={{ label: 'Keep my numbers', onPress: () => dispatch(numbersKept()) }}>
-      Converted to {unitLabel}.
-    </FieldHint>
-  );
+  return <KeepNumbersHint unitLabel={unitLabel} onKeep={() => dispatch(numbersKept())} />;
 }

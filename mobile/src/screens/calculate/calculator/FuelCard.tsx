@@ -1,10 +1,11 @@
 import { memo, type ReactElement } from 'react';
 
 import { Card } from '@/components/Card';
+import { EconomyUnitToggle } from '@/components/fields/EconomyUnitToggle';
 import { useLocale } from '@/components/localeContext';
 import { SegmentedControl } from '@/components/SegmentedControl';
 import { PRICE_VOLUME_UNITS, resolvePriceUnit } from '@/domain/fuel';
-import { ECONOMY_LABELS, ECONOMY_UNITS, type EconomyUnit, PRICE_UNITS } from '@/domain/units';
+import { ECONOMY_LABELS, type EconomyUnit, PRICE_UNITS } from '@/domain/units';
 import { useAppDispatch } from '@/hooks/useAppStore';
 import { useDraft } from '@/hooks/useDraft';
 import { unitToggled } from '@/store/tripSlice';
@@ -13,10 +14,6 @@ import type { FieldCardProps } from './cardProps';
 import { ConversionHint } from './ConversionHint';
 import { MeasureInput } from './MeasureInput';
 
-const ECONOMY_SEGMENTS = ECONOMY_UNITS.map((unit) => ({
-  value: unit,
-  label: ECONOMY_LABELS[unit],
-}));
 const PRICE_SEGMENTS = PRICE_UNITS.map((unit) => ({
   value: unit,
   label: `Per ${PRICE_VOLUME_UNITS[unit]}`,
@@ -45,9 +42,7 @@ export const FuelCard = memo(function FuelCard({ scroller, error }: FieldCardPro
         unit={ECONOMY_LABELS[economyUnit]}
         error={error}
       />
-      <SegmentedControl
-        label="Economy unit"
-        segments={ECONOMY_SEGMENTS}
+      <EconomyUnitToggle
         value={economyUnit}
         onChange={(unit) => dispatch(unitToggled({ economyUnit: unit }))}
       />

@@ -1,7 +1,6 @@
 import { memo, type ReactElement } from 'react';
 
-import { SegmentedControl } from '@/components/SegmentedControl';
-import { DISTANCE_UNITS, SPEED_LABELS } from '@/domain/units';
+import { DistanceUnitToggle } from '@/components/fields/DistanceUnitToggle';
 import { useAppDispatch } from '@/hooks/useAppStore';
 import { useDraft } from '@/hooks/useDraft';
 import { unitToggled } from '@/store/tripSlice';
@@ -15,12 +14,8 @@ export const UnitToggle = memo(function UnitToggle({
   const dispatch = useAppDispatch();
   const selectedUnit = useDraft((draft) => draft.distanceUnit);
   return (
-    <SegmentedControl
-      label="Units"
-      segments={DISTANCE_UNITS.map((unit) => ({
-        value: unit,
-        label: quantity === 'speed' ? SPEED_LABELS[unit] : unit,
-      }))}
+    <DistanceUnitToggle
+      quantity={quantity}
       value={selectedUnit}
       onChange={(distanceUnit) => dispatch(unitToggled({ distanceUnit }))}
     />
