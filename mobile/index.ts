@@ -8,12 +8,19 @@ import { App } from '@/App';
 import { AndroidDateTimePicker } from '@/platform/dateTimePicker/AndroidDateTimePicker';
 import { IosDateTimePicker } from '@/platform/dateTimePicker/IosDateTimePicker';
 import { getDeviceLocale } from '@/platform/deviceLocale';
+import { deviceLocation } from '@/platform/deviceLocation';
+import { createHttpGeoService } from '@/platform/httpGeoService';
 import { systemLinks } from '@/platform/links';
 import { copyText, shareText } from '@/platform/textSharing';
 import type { Services } from '@/services/services';
 
+const apiUrl = process.env.EXPO_PUBLIC_API_URL;
+if (!apiUrl) throw new Error('EXPO_PUBLIC_API_URL was not set when the app was bundled');
+
 const services: Services = {
   storage: AsyncStorage,
+  geo: createHttpGeoService(apiUrl),
+  location: deviceLocation,
   getLocale: getDeviceLocale,
   links: systemLinks,
   shareText,

@@ -2,16 +2,20 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { registerRootComponent } from 'expo';
 
 import { App } from '@/App';
+import { createHttpGeoService } from '@/platform/httpGeoService';
 import { systemLinks } from '@/platform/links';
 import { copyText } from '@/platform/textSharing';
 import type { Services } from '@/services/services';
 
 import { BrowserDateTimePicker } from './BrowserDateTimePicker';
 import { getBrowserLocale } from './browserLocale';
+import { browserLocation } from './browserLocation';
 import { showSharedText } from './browserSharing';
 
 const services: Services = {
   storage: AsyncStorage,
+  geo: createHttpGeoService(process.env.EXPO_PUBLIC_API_URL ?? 'http://localhost:3000'),
+  location: browserLocation,
   getLocale: getBrowserLocale,
   links: systemLinks,
   shareText: showSharedText,

@@ -1,9 +1,18 @@
 import { US_LOCALE } from './locales';
+import { createLocalGeoService } from './localGeoService';
 import { createMemoryStorage } from './memoryStorage';
 
 export function createTestServices(overrides = {}) {
   return {
     storage: createMemoryStorage(),
+    geo: createLocalGeoService(),
+    location: {
+      getCurrentLocation: jest.fn(async () => ({
+        status: 'found',
+        coordinate: { lat: 39.74, lon: -104.98 },
+      })),
+      openSettings: jest.fn(async () => {}),
+    },
     getLocale: jest.fn(() => US_LOCALE),
     links: {
       openWebPage: jest.fn(async () => {}),

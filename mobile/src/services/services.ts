@@ -3,12 +3,16 @@ import { type ComponentType, createContext, useContext } from 'react';
 import type { DeviceLocale } from '@/domain/locale';
 
 import type { DateTimePickerProps } from './dateTimePicker';
+import type { GeoService } from './geoService';
 import type { LinkService } from './links';
+import type { LocationService } from './location';
 import type { KeyValueStorage } from './storage';
 
 /** All that the app needs from outside itself. An entry point supplies it. */
 export interface Services {
   storage: KeyValueStorage;
+  geo: GeoService;
+  location: LocationService;
   getLocale: () => DeviceLocale;
   links: LinkService;
   shareText: (text: string) => Promise<void>;

@@ -1,3 +1,4 @@
+import { type SavedAddresses, savedAddressesSchema } from '@/domain/addresses';
 import { type Settings, settingsSchema } from '@/domain/settings';
 import { type TripInput, tripInputSchema } from '@/domain/tripRecords';
 import type { KeyValueStorage } from '@/services/storage';
@@ -6,6 +7,7 @@ import { createSchemaParser, createStoredRecord, type StoredRecord } from '@/ser
 /** Everything that the app stores on the device. */
 export interface Records {
   lastTripInput: StoredRecord<TripInput>;
+  savedAddresses: StoredRecord<SavedAddresses>;
   settings: StoredRecord<Settings>;
 }
 
@@ -15,6 +17,11 @@ export function createRecords(storage: KeyValueStorage): Records {
       storage,
       'lastTripInput',
       createSchemaParser(tripInputSchema),
+    ),
+    savedAddresses: createStoredRecord(
+      storage,
+      'savedAddresses',
+      createSchemaParser(savedAddressesSchema),
     ),
     settings: createStoredRecord(storage, 'settings', createSchemaParser(settingsSchema)),
   };

@@ -5,6 +5,7 @@ import type { StoredRecord } from '@/services/storedRecord';
 
 import type { AppThunk } from './appThunk';
 import { settingsLoaded } from './defaultsSlice';
+import { addressesLoaded } from './routeSlice';
 import { tripLoaded } from './tripSlice';
 
 /** A failed read starts empty. The record itself protects the unread text from later writes. */
@@ -15,9 +16,10 @@ function readOrNull<T>(record: StoredRecord<T>): Promise<T | null> {
 export function restoreRecords(): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { records, services }) => {
     const { measurementSystem, timeZone } = services.getLocale();
-    const [storedSettings, lastTripInput] = await Promise.all([
+    const [storedSettings, lastTripInput, savedAddresses] = await Promise.all([
       readOrNull(records.settings),
       readOrNull(records.lastTripInput),
+      readOrNull(records.savedAddresses),
     ]);
     const settings = storedSettings ?? createFirstRunSettings(measurementSystem);
     const draft = lastTripInput
@@ -25,5 +27,6 @@ export function restoreRecords(): AppThunk<Promise<void>> {
       : createTripDraft(settings, FIRST_RUN_ECONOMY_UNITS[measurementSystem]);
     dispatch(settingsLoaded(settings));
     dispatch(tripLoaded(draft));
+    dispatch(addressesLoaded(savedAddresses));
   };
 }

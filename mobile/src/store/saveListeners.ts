@@ -3,6 +3,7 @@ import type { TypedStartListening } from '@reduxjs/toolkit';
 import { selectSettings } from './defaultsSlice';
 import type { Records } from './records';
 import type { RootState } from './rootReducer';
+import { selectSavedAddresses } from './routeSlice';
 import { toastShown } from './toastSlice';
 import { selectTripInput } from './tripSelectors';
 import { selectDraft } from './tripSlice';
@@ -31,6 +32,10 @@ export function addSaveListeners(
   saveOnChange('this trip', selectDraft, (state) =>
     records.lastTripInput.write(selectTripInput(state)),
   );
+  saveOnChange('these addresses', selectSavedAddresses, async (state) => {
+    const addresses = selectSavedAddresses(state);
+    if (addresses) await records.savedAddresses.write(addresses);
+  });
   saveOnChange('your settings', selectSettings, (state) =>
     records.settings.write(selectSettings(state)),
   );
