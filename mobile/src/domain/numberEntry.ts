@@ -65,12 +65,15 @@ function diffText(previous: string, next: string): { removed: string; inserted: 
   };
 }
 
+export function isAppendedCharacter(previous: string, next: string): boolean {
+  return next.length === previous.length + 1 && next.startsWith(previous);
+}
+
 /** A text input reports only its new text, so a paste is recognised by the shape of the edit. */
 function isKeystroke(previous: string, next: string, decimalMark: DecimalMark): boolean {
-  if (next.length <= 1 || next.slice(0, -1) === previous) return true;
+  if (next.length <= 1 || isAppendedCharacter(previous, next)) return true;
   const { removed, inserted } = diffText(previous, next);
-  if (inserted === '') return true;
-  return removed === '' && (inserted === decimalMark || /^\d+$/.test(inserted));
+  return /^\d?$/.test(inserted) || (removed === '' && inserted === decimalMark);
 }
 
 function readKeystroke(text: string, decimalMark: DecimalMark): NumberEdit {
@@ -117,6 +120,11 @@ function restrictToKind(text: string, kind: NumberKind): NumberEdit {
   if (kind !== 'integer') return { text };
   const wholeText = text.replace(/\.0+$/, '');
   return wholeText.includes('.') ? { refusal: REFUSALS.fraction } : { text: wholeText };
+}
+
+/** Whether digits typed after this refusal would join the value: "1:30" to 130, "2.5" to 25. */
+export function isSeparatorRefusal(refusal: string): boolean {
+  return refusal === REFUSALS.clockTime || refusal === REFUSALS.fraction;
 }
 
 /** Reads the edit that turned a numeric field's `previousText` into `editedText`. */
