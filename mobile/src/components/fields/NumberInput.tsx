@@ -51,6 +51,8 @@ const useStyles = createStyleHook(({ colors }) => ({
     alignItems: 'center',
     gap: spacing.sm,
     paddingLeft: spacing.md,
+    // Uses the keypad button's blank edge, which "104.6 km/h" needs on a narrow phone.
+    marginRight: -spacing.md,
     overflow: 'hidden',
     pointerEvents: 'none',
   },
