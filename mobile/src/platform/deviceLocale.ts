@@ -6,7 +6,7 @@ import type { DeviceLocale } from '@/domain/locale';
 export function isDayBeforeMonth(languageTag: string): boolean {
   const formatSample = (options: Intl.DateTimeFormatOptions): string =>
     new Date(2027, 10, 22).toLocaleDateString(languageTag, options);
-  return formatSample({ day: 'numeric', month: 'numeric' }).startsWith(
+  return formatSample({ day: 'numeric', month: 'short' }).startsWith(
     formatSample({ day: 'numeric' }).slice(0, 2),
   );
 }
