@@ -18,9 +18,12 @@ export async function loadStore(services: Services): Promise<AppStore> {
   const store = configureStore({
     reducer: rootReducer,
     middleware: (getDefaultMiddleware) =>
-      getDefaultMiddleware({ thunk: { extraArgument: { services, records } } }).prepend(
-        listeners.middleware,
-      ),
+      getDefaultMiddleware({
+        thunk: { extraArgument: { services, records } },
+        // These development checks would walk every note and route point on each keystroke.
+        immutableCheck: false,
+        serializableCheck: false,
+      }).prepend(listeners.middleware),
   });
 
   await store.dispatch(restoreRecords());
