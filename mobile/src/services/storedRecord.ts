@@ -7,37 +7,33 @@ export const MAX_RECORD_BYTES = 1_800_000;
 
 export class RecordTooLargeError extends Error {}
 
-export interface ParsedRecord<T> {
-  value: T | null;
-  /** False when `value` lacks something that the stored text holds. */
-  isComplete: boolean;
-}
-
 /** One JSON key. Calls run in order and reject when the storage fails. */
 export interface StoredRecord<T> {
+  /** `null` when the key is missing or its text is unparsable. */
   read: () => Promise<T | null>;
   write: (value: T) => Promise<void>;
   /** Rereads the key and stores what `transform` makes of its value. */
   update: (transform: (stored: T | null) => T) => Promise<T>;
 }
 
-export function createSchemaParser<T>(
-  schema: v.GenericSchema<unknown, T>,
-): (json: unknown) => ParsedRecord<T> {
-  return (json) => {
-    const parsed = v.safeParse(schema, json);
-    return { value: parsed.success ? parsed.output : null, isComplete: parsed.success };
-  };
+/** The returned function throws when `json` does not match `schema`. */
+export function createSchemaParser<T>(schema: v.GenericSchema<unknown, T>): (json: unknown) => T {
+  return v.parser(schema);
 }
 
-/** Text that the app has not read whole is copied to `<key>.unread.<time>` before it is replaced. */
+function countBytes(text: string): number {
+  return new TextEncoder().encode(text).length;
+}
+
+/** Text that the app has not read is copied to `<key>.unread.<time>` before it is replaced. */
 export function createStoredRecord<T>(
   storage: KeyValueStorage,
   key: string,
-  parseJson: (json: unknown) => ParsedRecord<T>,
+  parseJson: (json: unknown) => T,
 ): StoredRecord<T> {
   let queue: Promise<unknown> = Promise.resolve();
   let hasUnreadText = true;
+  let backedUpText: string | null = null;
 
   function enqueue<Result>(operation: () => Promise<Result>): Promise<Result> {
     const result = queue.then(operation, operation);
@@ -45,43 +41,51 @@ export function createStoredRecord<T>(
     return result;
   }
 
-  function parseText(text: string | null): ParsedRecord<T> {
-    if (text === null) return { value: null, isComplete: true };
+  function parseText(text: string): T | null {
     try {
       return parseJson(JSON.parse(text));
     } catch {
-      return { value: null, isComplete: false };
+      return null;
     }
   }
 
-  async function replaceValue(value: T, unreadText: string | null): Promise<void> {
-    const text = JSON.stringify(value);
-    const byteCount = new TextEncoder().encode(text).length;
-    if (byteCount > MAX_RECORD_BYTES) {
+  async function readStored(): Promise<{ text: string | null; value: T | null }> {
+    const text = await storage.getItem(key);
+    const value = text === null ? null : parseText(text);
+    hasUnreadText = text !== null && value === null;
+    return { text, value };
+  }
+
+  /** A record that is over the limit may still shrink, so that deleting from it always works. */
+  function checkSize(text: string, storedText: string | null): void {
+    const byteCount = countBytes(text);
+    if (byteCount > MAX_RECORD_BYTES && byteCount > countBytes(storedText ?? '')) {
       throw new RecordTooLargeError(
         `"${key}" would be ${byteCount} bytes; the limit is ${MAX_RECORD_BYTES}`,
       );
     }
-    if (unreadText !== null) await storage.setItem(`${key}.unread.${Date.now()}`, unreadText);
+  }
+
+  async function replaceValue(value: T, storedText: string | null): Promise<void> {
+    const text = JSON.stringify(value);
+    checkSize(text, storedText);
+    if (hasUnreadText && storedText !== null && storedText !== backedUpText) {
+      await storage.setItem(`${key}.unread.${Date.now()}`, storedText);
+      backedUpText = storedText;
+    }
     await storage.setItem(key, text);
     hasUnreadText = false;
   }
 
   return {
-    read: () =>
-      enqueue(async () => {
-        const { value, isComplete } = parseText(await storage.getItem(key));
-        hasUnreadText = !isComplete;
-        return value;
-      }),
+    read: () => enqueue(async () => (await readStored()).value),
     write: (value) =>
       enqueue(async () => replaceValue(value, hasUnreadText ? await storage.getItem(key) : null)),
     update: (transform) =>
       enqueue(async () => {
-        const text = await storage.getItem(key);
-        const stored = parseText(text);
+        const stored = await readStored();
         const value = transform(stored.value);
-        await replaceValue(value, stored.isComplete ? null : text);
+        await replaceValue(value, stored.text);
         return value;
       }),
   };
