@@ -47,15 +47,21 @@ export function toClockReading(instant: number, zone: string | undefined): Clock
   return readUtcClock(shiftInstant(instant, getUtcOffset(zone, instant)));
 }
 
-/** A reading that a clock change repeats gives its first instant; one that it skips moves forward. */
-export function toInstant(reading: ClockReading, zone: string | undefined): number {
+/** A reading that a clock change repeats has two instants; one that it skips moves forward. */
+export function findInstants(reading: ClockReading, zone: string | undefined): number[] {
   const utcInstant = toUtcDate(reading).getTime();
   const applyOffsetFrom = (minutesAway: number): number =>
     shiftInstant(utcInstant, -getUtcOffset(zone, shiftInstant(utcInstant, minutesAway)));
   const beforeChange = applyOffsetFrom(-MINUTES_PER_DAY);
   const afterChange = applyOffsetFrom(MINUTES_PER_DAY);
   const isMatch = (instant: number): boolean => toClockReading(instant, zone) === reading;
-  return [beforeChange, afterChange].find(isMatch) ?? beforeChange;
+  const matches = [...new Set([beforeChange, afterChange])].filter(isMatch);
+  return matches.length > 0 ? matches : [beforeChange];
+}
+
+/** A reading that a clock change repeats gives its first instant. */
+export function toInstant(reading: ClockReading, zone: string | undefined): number {
+  return Math.min(...findInstants(reading, zone));
 }
 
 export function isSameDay(first: ClockReading, second: ClockReading): boolean {

@@ -42,3 +42,10 @@ export function formatDate(reading: ClockReading, locale: DeviceLocale): string 
 export function formatDateTime(reading: ClockReading, locale: DeviceLocale): string {
   return `${formatDate(reading, locale)} · ${formatTime(reading, locale)}`;
 }
+
+/** "Fri, Jun 11, 2027 · 6:30 PM" or "Fri 11 Jun 2027 · 18:30", for records that are kept. */
+export function formatFullDateTime(reading: ClockReading, locale: DeviceLocale): string {
+  const separator = locale.isDayBeforeMonth ? ' ' : ', ';
+  const year = toUtcDate(reading).getUTCFullYear();
+  return `${formatDate(reading, locale)}${separator}${year} · ${formatTime(reading, locale)}`;
+}

@@ -8,9 +8,20 @@ import { useAppDispatch } from '@/hooks/useAppStore';
 import { useDraft } from '@/hooks/useDraft';
 import { chartIncrementTyped } from '@/store/tripSlice';
 
-export function ChartIncrementField(fieldProps: Pick<FieldProps, 'error' | 'ref'>): ReactElement {
+interface ChartIncrementFieldProps extends Pick<FieldProps, 'error' | 'ref'> {
+  /** Shown instead of the trip's increment. */
+  value?: string;
+  /** Called instead of changing the trip's increment. */
+  onChangeText?: (text: string) => void;
+}
+
+export function ChartIncrementField({
+  value,
+  onChangeText,
+  ...fieldProps
+}: ChartIncrementFieldProps): ReactElement {
   const dispatch = useAppDispatch();
-  const increment = useDraft((draft) => draft.chartIncrement);
+  const increment = useDraft((draft) => value ?? draft.chartIncrement);
   const speedLabel = useDraft((draft) => SPEED_LABELS[draft.distanceUnit]);
   return (
     <NumberField
@@ -20,7 +31,7 @@ export function ChartIncrementField(fieldProps: Pick<FieldProps, 'error' | 'ref'
       kind="integer"
       value={increment}
       unit={speedLabel}
-      onChangeText={(text) => dispatch(chartIncrementTyped(text))}
+      onChangeText={onChangeText ?? ((text) => dispatch(chartIncrementTyped(text)))}
       getSteppedValue={(direction) => stepChartIncrement(increment, direction)}
     />
   );
