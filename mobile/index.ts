@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { registerRootComponent } from 'expo';
+import { randomUUID } from 'expo-crypto';
 import * as SplashScreen from 'expo-splash-screen';
 import { createElement } from 'react';
 import { Platform } from 'react-native';
@@ -11,6 +12,7 @@ import { getDeviceLocale } from '@/platform/deviceLocale';
 import { deviceLocation } from '@/platform/deviceLocation';
 import { createHttpGeoService } from '@/platform/httpGeoService';
 import { systemLinks } from '@/platform/links';
+import { systemPrinting } from '@/platform/printing';
 import { copyText, shareText } from '@/platform/textSharing';
 import type { Services } from '@/services/services';
 
@@ -25,6 +27,8 @@ const services: Services = {
   links: systemLinks,
   shareText,
   copyText,
+  printing: systemPrinting,
+  createId: randomUUID,
   hideSplash: SplashScreen.hide,
   DateTimePicker: Platform.OS === 'ios' ? IosDateTimePicker : AndroidDateTimePicker,
 };

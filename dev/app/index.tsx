@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { registerRootComponent } from 'expo';
+import { randomUUID } from 'expo-crypto';
 
 import { App } from '@/App';
 import { createHttpGeoService } from '@/platform/httpGeoService';
@@ -10,6 +11,7 @@ import type { Services } from '@/services/services';
 import { BrowserDateTimePicker } from './BrowserDateTimePicker';
 import { getBrowserLocale } from './browserLocale';
 import { browserLocation } from './browserLocation';
+import { browserPrinting } from './browserPrinting';
 import { showSharedText } from './browserSharing';
 
 const services: Services = {
@@ -20,6 +22,8 @@ const services: Services = {
   links: systemLinks,
   shareText: showSharedText,
   copyText,
+  printing: browserPrinting,
+  createId: randomUUID,
   hideSplash: () => document.getElementById('splash')?.remove(),
   DateTimePicker: BrowserDateTimePicker,
 };

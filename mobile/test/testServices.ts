@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import { US_LOCALE } from './locales';
 import { createLocalGeoService } from './localGeoService';
 import { createMemoryStorage } from './memoryStorage';
@@ -21,6 +23,8 @@ export function createTestServices(overrides = {}) {
     },
     shareText: jest.fn(async () => {}),
     copyText: jest.fn(async () => {}),
+    printing: { printDocument: jest.fn(async () => {}), sharePdf: jest.fn(async () => {}) },
+    createId: randomUUID,
     hideSplash: jest.fn(),
     DateTimePicker: jest.fn(() => null),
     ...overrides,

@@ -2,6 +2,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 
 import { CalculatorScreen } from '@/screens/calculate/calculator/CalculatorScreen';
+import { ChartScreen } from '@/screens/calculate/chart/ChartScreen';
 import type { CalculateParamList } from '@/screens/calculate/paramList';
 import { ResultsScreen } from '@/screens/calculate/results/ResultsScreen';
 
@@ -14,6 +15,7 @@ export function CalculateStack(): ReactElement {
     <Stack.Navigator screenOptions={useStackOptions()}>
       <Stack.Screen name="Calculator" component={CalculatorScreen} />
       <Stack.Screen name="Results" component={ResultsScreen} />
+      <Stack.Screen name="Chart" component={ChartScreen} />
     </Stack.Navigator>
   );
 }

@@ -8,6 +8,7 @@ import type { TabParamList } from '@/screens/tabParamList';
 import { fonts, spacing, typography, useTheme } from '@/theme';
 
 import { CalculateStack } from './CalculateStack';
+import { NotesStack } from './NotesStack';
 
 const TAB_BAR_HEIGHT = 62;
 
@@ -54,6 +55,7 @@ export function RootTabs(): ReactElement {
         })}
       >
         <Tab.Screen name="Calculate" component={CalculateStack} />
+        <Tab.Screen name="Notes" component={NotesStack} />
       </Tab.Navigator>
     </NavigationContainer>
   );

@@ -6,6 +6,7 @@ import type { DateTimePickerProps } from './dateTimePicker';
 import type { GeoService } from './geoService';
 import type { LinkService } from './links';
 import type { LocationService } from './location';
+import type { PrintService } from './printing';
 import type { KeyValueStorage } from './storage';
 
 /** All that the app needs from outside itself. An entry point supplies it. */
@@ -17,6 +18,9 @@ export interface Services {
   links: LinkService;
   shareText: (text: string) => Promise<void>;
   copyText: (text: string) => Promise<void>;
+  printing: PrintService;
+  /** Returns a random UUID. */
+  createId: () => string;
   hideSplash: () => void;
   DateTimePicker: ComponentType<DateTimePickerProps>;
 }

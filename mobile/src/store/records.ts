@@ -1,4 +1,5 @@
 import { type SavedAddresses, savedAddressesSchema } from '@/domain/addresses';
+import { type NoteEntries, noteEntriesSchema } from '@/domain/noteEntries';
 import { type Settings, settingsSchema } from '@/domain/settings';
 import { type TripInput, tripInputSchema } from '@/domain/tripRecords';
 import type { KeyValueStorage } from '@/services/storage';
@@ -8,6 +9,7 @@ import { createSchemaParser, createStoredRecord, type StoredRecord } from '@/ser
 export interface Records {
   lastTripInput: StoredRecord<TripInput>;
   savedAddresses: StoredRecord<SavedAddresses>;
+  notes: StoredRecord<NoteEntries>;
   settings: StoredRecord<Settings>;
 }
 
@@ -23,6 +25,7 @@ export function createRecords(storage: KeyValueStorage): Records {
       'savedAddresses',
       createSchemaParser(savedAddressesSchema),
     ),
+    notes: createStoredRecord(storage, 'notes', createSchemaParser(noteEntriesSchema)),
     settings: createStoredRecord(storage, 'settings', createSchemaParser(settingsSchema)),
   };
 }

@@ -5,6 +5,7 @@ import type { StoredRecord } from '@/services/storedRecord';
 
 import type { AppThunk } from './appThunk';
 import { settingsLoaded } from './defaultsSlice';
+import { loadNotes } from './noteThunks';
 import { addressesLoaded } from './routeSlice';
 import { tripLoaded } from './tripSlice';
 
@@ -20,6 +21,7 @@ export function restoreRecords(): AppThunk<Promise<void>> {
       readOrNull(records.settings),
       readOrNull(records.lastTripInput),
       readOrNull(records.savedAddresses),
+      dispatch(loadNotes()),
     ]);
     const settings = storedSettings ?? createFirstRunSettings(measurementSystem);
     const draft = lastTripInput

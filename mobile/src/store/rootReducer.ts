@@ -2,6 +2,7 @@ import { combineSlices } from '@reduxjs/toolkit';
 
 import { defaultsSlice } from './defaultsSlice';
 import { deviceSlice } from './deviceSlice';
+import { notesSlice } from './notesSlice';
 import { routeSlice } from './routeSlice';
 import { toastSlice } from './toastSlice';
 import { tripSlice } from './tripSlice';
@@ -10,6 +11,7 @@ export const rootReducer = combineSlices(
   defaultsSlice,
   deviceSlice,
   routeSlice,
+  notesSlice,
   toastSlice,
   tripSlice,
 );

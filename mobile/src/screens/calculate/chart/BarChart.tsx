@@ -1,0 +1,33 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { ChartBar } from './ChartBar';
+import type { ChartItemsProps } from './chartItem';
+import { getBarLabelLayout } from './chartLayout';
+
+export function BarChart({ items, unit, onSelect }: ChartItemsProps): ReactElement {
+  const viewport = useWindowDimensions();
+  const labels = getBarLabelLayout(
+    items.map((item) => item.text),
+    viewport,
+  );
+  const longestMin = Math.max(1, ...items.map((item) => item.row.totalMin));
+  const selectedIndex = items.findIndex((item) => item.isSelected);
+  return (
+    <View role="radiogroup" aria-label="Total time by speed" style={styles.bars}>
+      {items.map((item, index) => (
+        <ChartBar
+          key={index}
+          item={item}
+          unit={unit}
+          heightFraction={item.row.totalMin / longestMin}
+          hasLabels={(index - selectedIndex) % labels.interval === 0}
+          labelWidth={labels.width}
+          onSelect={onSelect}
+        />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ bars: { flexDirection: 'row' } });

@@ -1,0 +1,59 @@
+import { type ReactElement, useState } from 'react';
+
+import { AppText } from '@/components/AppText';
+import { useLocale } from '@/components/localeContext';
+import { type ActualArrival, calculateActualSpeed } from '@/domain/actualSpeed';
+import { describeChartRow, formatChartRow, isBaseRow } from '@/domain/chartText';
+import type { CalculatedTrip } from '@/domain/tripRecords';
+
+import { ActualArrivalCard } from './ActualArrivalCard';
+import { BarChart } from './BarChart';
+import { BarChartCard } from './BarChartCard';
+import { ChartTable } from './ChartTable';
+
+/** The bars, the table and "Arrived?", which share one selected speed. */
+export function SpeedComparison({ trip }: { trip: CalculatedTrip }): ReactElement {
+  const locale = useLocale();
+  const [tappedSpeed, setTappedSpeed] = useState<number | null>(null);
+  const [arrival, setArrival] = useState<ActualArrival | null>(null);
+  const { input, result } = trip;
+
+  const outcome = arrival && calculateActualSpeed(trip, arrival);
+  const actualSpeed = outcome && !('error' in outcome) ? outcome : undefined;
+  // A new increment can remove the tapped speed from the chart.
+  const selectedRow =
+    result.chartRows.find((row) => row.speed === tappedSpeed) ??
+    actualSpeed?.closestRow ??
+    result.chartRows.find((row) => isBaseRow(row, input));
+  const items = result.chartRows.map((row) => ({
+    row,
+    text: formatChartRow(row, locale),
+    isBase: isBaseRow(row, input),
+    isSelected: row === selectedRow,
+    isClosest: row === actualSpeed?.closestRow,
+  }));
+
+  function changeArrival(changedArrival: ActualArrival | null): void {
+    setArrival(changedArrival);
+    setTappedSpeed(null);
+  }
+
+  return (
+    <>
+      <BarChartCard input={input}>
+        <BarChart items={items} unit={input.distanceUnit} onSelect={setTappedSpeed} />
+        <AppText variant="hint" color="label" aria-live="polite">
+          {selectedRow && describeChartRow(selectedRow, input)}
+        </AppText>
+      </BarChartCard>
+      <ChartTable items={items} unit={input.distanceUnit} onSelect={setTappedSpeed} />
+      <ActualArrivalCard
+        trip={trip}
+        arrival={arrival}
+        actualSpeed={actualSpeed}
+        error={outcome && 'error' in outcome ? outcome.error : undefined}
+        onChange={changeArrival}
+      />
+    </>
+  );
+}
