@@ -62,6 +62,14 @@ function getWorldWidth(zoom: number): number {
   return WORLD_WIDTH_AT_ZOOM_0 * 2 ** zoom;
 }
 
+export function getLongitudeSpan(width: number, zoom: number): number {
+  return (360 * width) / getWorldWidth(zoom);
+}
+
+export function getZoomForLongitudeSpan(width: number, longitudeSpan: number): number {
+  return Math.log2(getLongitudeSpan(width, 0) / longitudeSpan);
+}
+
 /** Web Mercator onto the unit square, with the origin at the north-west corner. */
 export function toWorldPoint({ lat, lon }: Coordinate): Point {
   const radians = clamp(lat, -MAX_MERCATOR_LATITUDE, MAX_MERCATOR_LATITUDE) * RADIANS_PER_DEGREE;
