@@ -12,6 +12,7 @@ import { getDeviceLocale } from '@/platform/deviceLocale';
 import { deviceLocation } from '@/platform/deviceLocation';
 import { createHttpGeoService } from '@/platform/httpGeoService';
 import { systemLinks } from '@/platform/links';
+import { NativeMapView } from '@/platform/map/NativeMapView';
 import { systemPrinting } from '@/platform/printing';
 import { copyText, shareText } from '@/platform/textSharing';
 import type { Services } from '@/services/services';
@@ -31,6 +32,7 @@ const services: Services = {
   createId: randomUUID,
   hideSplash: SplashScreen.hide,
   DateTimePicker: Platform.OS === 'ios' ? IosDateTimePicker : AndroidDateTimePicker,
+  MapView: NativeMapView,
 };
 
 void SplashScreen.preventAutoHideAsync();

@@ -7,6 +7,8 @@ module.exports = {
   moduleNameMapper: {
     '^@/(.*)$': '<rootDir>/src/$1',
     '^@test/(.*)$': '<rootDir>/test/$1',
+    // Unlike Metro, Jest does not resolve an image's density variants.
+    '/assets/pins/(.*)\\.png$': '<rootDir>/assets/pins/$1@2x.png',
   },
   setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
   testTimeout: 60_000,

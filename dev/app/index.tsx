@@ -13,6 +13,7 @@ import { getBrowserLocale } from './browserLocale';
 import { browserLocation } from './browserLocation';
 import { browserPrinting } from './browserPrinting';
 import { showSharedText } from './browserSharing';
+import { LeafletMapView } from './map/LeafletMapView';
 
 const services: Services = {
   storage: AsyncStorage,
@@ -26,6 +27,7 @@ const services: Services = {
   createId: randomUUID,
   hideSplash: () => document.getElementById('splash')?.remove(),
   DateTimePicker: BrowserDateTimePicker,
+  MapView: LeafletMapView,
 };
 
 registerRootComponent(() => <App services={services} />);

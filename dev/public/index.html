@@ -4,6 +4,7 @@
     <meta charset="utf-8" />
     <meta name="viewport" content="width=device-width, initial-scale=1" />
     <title>Thereby</title>
+    <link rel="stylesheet" href="/basemap/leaflet.css" />
     <style>
       html {
         color-scheme: light dark;

@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { US_LOCALE } from './locales';
 import { createLocalGeoService } from './localGeoService';
 import { createMemoryStorage } from './memoryStorage';
+import { TestMapView } from './TestMapView';
 
 export function createTestServices(overrides = {}) {
   return {
@@ -27,6 +28,7 @@ export function createTestServices(overrides = {}) {
     createId: randomUUID,
     hideSplash: jest.fn(),
     DateTimePicker: jest.fn(() => null),
+    MapView: TestMapView,
     ...overrides,
   };
 }

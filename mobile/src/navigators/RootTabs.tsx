@@ -8,6 +8,7 @@ import type { TabParamList } from '@/screens/tabParamList';
 import { fonts, spacing, typography, useTheme } from '@/theme';
 
 import { CalculateStack } from './CalculateStack';
+import { MapsStack } from './MapsStack';
 import { NotesStack } from './NotesStack';
 
 const TAB_BAR_HEIGHT = 62;
@@ -55,6 +56,7 @@ export function RootTabs(): ReactElement {
         })}
       >
         <Tab.Screen name="Calculate" component={CalculateStack} />
+        <Tab.Screen name="Maps" component={MapsStack} />
         <Tab.Screen name="Notes" component={NotesStack} />
       </Tab.Navigator>
     </NavigationContainer>

@@ -6,6 +6,7 @@ import type { DateTimePickerProps } from './dateTimePicker';
 import type { GeoService } from './geoService';
 import type { LinkService } from './links';
 import type { LocationService } from './location';
+import type { MapViewComponent } from './mapView';
 import type { PrintService } from './printing';
 import type { KeyValueStorage } from './storage';
 
@@ -23,6 +24,7 @@ export interface Services {
   createId: () => string;
   hideSplash: () => void;
   DateTimePicker: ComponentType<DateTimePickerProps>;
+  MapView: MapViewComponent;
 }
 
 export const ServicesContext = createContext<Services | null>(null);

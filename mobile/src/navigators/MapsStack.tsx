@@ -1,0 +1,17 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactElement } from 'react';
+
+import { MapsHomeScreen } from '@/screens/maps/MapsHomeScreen';
+import type { MapsParamList } from '@/screens/maps/paramList';
+
+import { useStackOptions } from './useStackOptions';
+
+const Stack = createNativeStackNavigator<MapsParamList>();
+
+export function MapsStack(): ReactElement {
+  return (
+    <Stack.Navigator screenOptions={useStackOptions()}>
+      <Stack.Screen name="MapsHome" component={MapsHomeScreen} />
+    </Stack.Navigator>
+  );
+}
