@@ -9,6 +9,8 @@ import { FieldBox } from './FieldBox';
 const MULTILINE_MIN_HEIGHT = 160;
 
 interface TextFieldProps extends FieldProps, Omit<TextInputProps, 'style' | 'onFocus' | 'onBlur'> {
+  /** Sits inside the outline, before the text. */
+  leading?: ReactNode;
   /** Sits inside the outline, after the text. */
   trailing?: ReactNode;
   inputRef?: Ref<TextInput>;
@@ -20,6 +22,7 @@ export function TextField({
   accessory,
   error,
   ref,
+  leading,
   trailing,
   inputRef,
   ...inputProps
@@ -30,6 +33,7 @@ export function TextField({
   return (
     <Field label={label} help={help} accessory={accessory} error={error} ref={ref}>
       <FieldBox focused={isFocused} invalid={Boolean(error)}>
+        {leading}
         <TextInput
           ref={inputRef}
           aria-label={label}
