@@ -76,7 +76,7 @@ export function toWorldPoint({ lat, lon }: Coordinate): Point {
   return { x: lon / 360 + 0.5, y: 0.5 - Math.asinh(Math.tan(radians)) / (2 * Math.PI) };
 }
 
-function fromWorldPoint({ x, y }: Point): Coordinate {
+export function fromWorldPoint({ x, y }: Point): Coordinate {
   return {
     lat: Math.atan(Math.sinh((0.5 - y) * 2 * Math.PI)) / RADIANS_PER_DEGREE,
     lon: wrapLongitude((x - 0.5) * 360),

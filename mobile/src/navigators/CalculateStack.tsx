@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 
 import { CalculatorScreen } from '@/screens/calculate/calculator/CalculatorScreen';
 import { ChartScreen } from '@/screens/calculate/chart/ChartScreen';
+import { DistanceScreen } from '@/screens/calculate/distance/DistanceScreen';
 import type { CalculateParamList } from '@/screens/calculate/paramList';
 import { ResultsScreen } from '@/screens/calculate/results/ResultsScreen';
 
@@ -16,6 +17,7 @@ export function CalculateStack(): ReactElement {
       <Stack.Screen name="Calculator" component={CalculatorScreen} />
       <Stack.Screen name="Results" component={ResultsScreen} />
       <Stack.Screen name="Chart" component={ChartScreen} />
+      <Stack.Screen name="Distance" component={DistanceScreen} />
     </Stack.Navigator>
   );
 }
