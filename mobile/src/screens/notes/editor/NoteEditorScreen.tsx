@@ -8,6 +8,7 @@ import { ConfirmDialog } from '@/components/ConfirmDialog';
 import { Field } from '@/components/fields/Field';
 import { IconButton } from '@/components/IconButton';
 import { Page } from '@/components/Page';
+import { useCloseGuard } from '@/hooks/useCloseGuard';
 import type { TabStackScreenProps } from '@/screens/tabParamList';
 import { spacing } from '@/theme';
 
@@ -17,7 +18,6 @@ import { AttachTripButton } from './AttachTripButton';
 import { NoteTextCard } from './NoteTextCard';
 import { PlanAgainButton } from './PlanAgainButton';
 import { SnapshotSummary } from './SnapshotSummary';
-import { useCloseGuard } from './useCloseGuard';
 import { useNoteDraft } from './useNoteDraft';
 
 export function NoteEditorScreen({

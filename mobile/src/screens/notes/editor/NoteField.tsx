@@ -1,11 +1,8 @@
 import { type ComponentProps, type ReactElement, useState } from 'react';
 
-import { AppText } from '@/components/AppText';
+import { LengthCounter } from '@/components/fields/LengthCounter';
 import { TextField } from '@/components/fields/TextField';
 import { MAX_NOTE_LENGTHS, type NoteTextField, validateNoteEdit } from '@/domain/note';
-
-/** The counter appears at this fraction of the limit. */
-const COUNTER_THRESHOLD = 0.75;
 
 interface NoteFieldProps extends ComponentProps<typeof TextField> {
   field: NoteTextField;
@@ -34,13 +31,7 @@ export function NoteField({
       {...fieldProps}
       value={value}
       error={refusal}
-      accessory={
-        value.length >= maxLength * COUNTER_THRESHOLD && (
-          <AppText variant="hint" color="hint" tabular>
-            {value.length} of {maxLength}
-          </AppText>
-        )
-      }
+      accessory={<LengthCounter length={value.length} maxLength={maxLength} />}
       onChangeText={editText}
     />
   );
