@@ -6,6 +6,7 @@ import { createElement } from 'react';
 import { Platform } from 'react-native';
 
 import { App } from '@/App';
+import { readBuildSettings } from '@/platform/buildSettings';
 import { AndroidDateTimePicker } from '@/platform/dateTimePicker/AndroidDateTimePicker';
 import { IosDateTimePicker } from '@/platform/dateTimePicker/IosDateTimePicker';
 import { getDeviceLocale } from '@/platform/deviceLocale';
@@ -17,10 +18,12 @@ import { systemPrinting } from '@/platform/printing';
 import { copyText, shareText } from '@/platform/textSharing';
 import type { Services } from '@/services/services';
 
-const apiUrl = process.env.EXPO_PUBLIC_API_URL;
-if (!apiUrl) throw new Error('EXPO_PUBLIC_API_URL was not set when the app was bundled');
+import { version } from './package.json';
+
+const { apiUrl, contactEmail, appUrl } = readBuildSettings();
 
 const services: Services = {
+  appInfo: { version, contactEmail, appUrl },
   storage: AsyncStorage,
   geo: createHttpGeoService(apiUrl),
   location: deviceLocation,

@@ -13,9 +13,12 @@ import { getBrowserLocale } from './browserLocale';
 import { browserLocation } from './browserLocation';
 import { browserPrinting } from './browserPrinting';
 import { showSharedText } from './browserSharing';
+import { EXAMPLE_CONTACT_EMAIL } from './exampleSettings';
 import { LeafletMapView } from './map/LeafletMapView';
+import { version } from '../../mobile/package.json';
 
 const services: Services = {
+  appInfo: { version, contactEmail: EXAMPLE_CONTACT_EMAIL },
   storage: AsyncStorage,
   geo: createHttpGeoService(process.env.EXPO_PUBLIC_API_URL ?? 'http://localhost:3000'),
   location: browserLocation,

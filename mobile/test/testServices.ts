@@ -7,6 +7,7 @@ import { TestMapView } from './TestMapView';
 
 export function createTestServices(overrides = {}) {
   return {
+    appInfo: { version: '1.2.3', contactEmail: 'contact@example.com' },
     storage: createMemoryStorage(),
     geo: createLocalGeoService(),
     location: {

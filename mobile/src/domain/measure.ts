@@ -17,6 +17,13 @@ export function convertMeasure<U extends Unit>(measure: Measure<U>, unit: U): Fr
   return value && convertUnit(value, measure.unit, unit);
 }
 
+export function formatRounded(value: Fraction, decimalCount: number): string {
+  // A small value keeps two significant digits, so that it never shows as 0.
+  const significantDecimalCount = 1 - Math.floor(Math.log10(value.valueOf()));
+  const shownDecimalCount = Math.max(decimalCount, significantDecimalCount);
+  return value.round(Math.min(shownDecimalCount, MAX_SHOWN_DECIMALS)).toString();
+}
+
 /** Field text in `unit`: the typed text itself, or its conversion rounded to `decimalCount`. */
 export function formatMeasure<U extends Unit>(
   measure: Measure<U>,
@@ -24,10 +31,5 @@ export function formatMeasure<U extends Unit>(
   decimalCount: number,
 ): string {
   const value = measure.unit === unit ? null : convertMeasure(measure, unit);
-  if (!value) return measure.text;
-
-  // A small value keeps two significant digits, so that it never shows as 0.
-  const significantDecimalCount = 1 - Math.floor(Math.log10(value.valueOf()));
-  const shownDecimalCount = Math.max(decimalCount, significantDecimalCount);
-  return value.round(Math.min(shownDecimalCount, MAX_SHOWN_DECIMALS)).toString();
+  return value ? formatRounded(value, decimalCount) : measure.text;
 }

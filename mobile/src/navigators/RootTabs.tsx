@@ -9,6 +9,7 @@ import { fonts, spacing, typography, useTheme } from '@/theme';
 
 import { CalculateStack } from './CalculateStack';
 import { MapsStack } from './MapsStack';
+import { MoreStack } from './MoreStack';
 import { NotesStack } from './NotesStack';
 
 const TAB_BAR_HEIGHT = 62;
@@ -58,6 +59,7 @@ export function RootTabs(): ReactElement {
         <Tab.Screen name="Calculate" component={CalculateStack} />
         <Tab.Screen name="Maps" component={MapsStack} />
         <Tab.Screen name="Notes" component={NotesStack} />
+        <Tab.Screen name="More" component={MoreStack} />
       </Tab.Navigator>
     </NavigationContainer>
   );

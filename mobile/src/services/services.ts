@@ -2,6 +2,7 @@ import { type ComponentType, createContext, useContext } from 'react';
 
 import type { DeviceLocale } from '@/domain/locale';
 
+import type { AppInfo } from './appInfo';
 import type { DateTimePickerProps } from './dateTimePicker';
 import type { GeoService } from './geoService';
 import type { LinkService } from './links';
@@ -12,6 +13,7 @@ import type { KeyValueStorage } from './storage';
 
 /** All that the app needs from outside itself. An entry point supplies it. */
 export interface Services {
+  appInfo: AppInfo;
   storage: KeyValueStorage;
   geo: GeoService;
   location: LocationService;

@@ -1,0 +1,15 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { AppText } from '@/components/AppText';
+import { spacing } from '@/theme';
+
+export function SectionHeading({ children }: { children: string }): ReactElement {
+  return (
+    <AppText role="heading" variant="heading" style={styles.heading}>
+      {children}
+    </AppText>
+  );
+}
+
+const styles = StyleSheet.create({ heading: { marginTop: spacing.md } });

@@ -1,0 +1,3 @@
+import type { DistanceUnit } from '@/domain/units';
+
+export const UNIT_TITLES: Record<DistanceUnit, string> = { mi: 'Miles', km: 'Kilometres' };
