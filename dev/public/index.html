@@ -5,6 +5,7 @@
     <meta name="viewport" content="width=device-width, initial-scale=1" />
     <title>Thereby</title>
     <link rel="stylesheet" href="/basemap/leaflet.css" />
+    <link rel="icon" href="/favicon.png" />
     <style>
       html {
         color-scheme: light dark;
