@@ -1,4 +1,4 @@
-import { clamp, type Point, type Size, type Viewport } from './mapCamera';
+import { clamp, isPointVisible, type Point, type Size, type Viewport } from './mapCamera';
 
 /** Clears a pin at the anchor. */
 const ANCHOR_GAP = 20;
@@ -13,12 +13,7 @@ export function positionCallout(
   callout: Size,
   { size, insets }: Viewport,
 ): Point | null {
-  const isAnchorVisible =
-    anchor.x >= 0 &&
-    anchor.x <= size.width &&
-    anchor.y >= insets.top &&
-    anchor.y <= size.height - insets.bottom;
-  if (!isAnchorVisible) return null;
+  if (!isPointVisible(anchor, { size, insets })) return null;
 
   const maxX = size.width - Math.max(insets.right, EDGE_MARGIN) - callout.width;
   const yAbove = anchor.y - ANCHOR_GAP - callout.height;

@@ -101,6 +101,11 @@ export function getUncoveredSize({ size, insets }: Viewport): Size {
   };
 }
 
+/** Whether a screen point is in view and behind neither the pills nor the sheet. */
+export function isPointVisible({ x, y }: Point, { size, insets }: Viewport): boolean {
+  return x >= 0 && x <= size.width && y >= insets.top && y <= size.height - insets.bottom;
+}
+
 /** Offset from the view's centre to the uncovered area's centre, in world units. */
 function getFocusOffset(insets: Insets, zoom: number): Point {
   const worldWidth = getWorldWidth(zoom);

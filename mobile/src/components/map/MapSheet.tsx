@@ -36,6 +36,8 @@ interface MapSheetProps extends PropsWithChildren {
   topInset: number;
   /** Resting height as a fraction of the parent's height. */
   restingFraction?: number;
+  /** Rests lower than `restingFraction` when the content is shorter than that. */
+  fitsContent?: boolean;
   /** Receives the height of each snap, not every frame of a drag. Keep its identity stable. */
   onHeightChange: (height: number) => void;
 }
@@ -48,6 +50,7 @@ export function MapSheet({
   header,
   topInset,
   restingFraction = 0.4,
+  fitsContent = false,
   onHeightChange,
   children,
 }: MapSheetProps): ReactElement {
@@ -55,10 +58,12 @@ export function MapSheet({
   const duration = useReducedMotion() ? 0 : SNAP_DURATION_MS;
   const [containerHeight, handleContainerLayout] = useMeasuredHeight();
   const [headerHeight, handleHeaderLayout] = useMeasuredHeight();
+  const [bodyHeight, handleBodyLayout] = useMeasuredHeight();
   const [snap, setSnap] = useState<SheetSnap>('resting');
   const [isDragging, setIsDragging] = useState(false);
   const [animatedHeight] = useState(() => new Animated.Value(0));
   const heights = getSnapHeights({ containerHeight, headerHeight, topInset, restingFraction });
+  if (fitsContent) heights.resting = Math.min(heights.resting, headerHeight + bodyHeight);
   const snapHeight = heights[snap];
   const isExpanded = snap === 'expanded';
 
@@ -116,9 +121,11 @@ export function MapSheet({
           ref={scrollRef}
           tabIndex={0}
           keyboardShouldPersistTaps="handled"
-          contentContainerStyle={styles.body}
+          contentContainerStyle={styles.grow}
         >
-          {children}
+          <View onLayout={handleBodyLayout} style={[styles.body, !fitsContent && styles.grow]}>
+            {children}
+          </View>
         </ScrollView>
       </Animated.View>
     </View>
@@ -157,5 +164,6 @@ const useStyles = createStyleHook(({ colors, shadows }) => ({
     opacity: opacity.disabled,
   },
   header: { paddingHorizontal: spacing.lg, paddingBottom: spacing.sm, pointerEvents: 'box-none' },
-  body: { flexGrow: 1, paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
+  grow: { flexGrow: 1 },
+  body: { paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
 }));

@@ -6,7 +6,9 @@ import {
   fitCamera,
   getFocus,
   getUncoveredSize,
+  isPointVisible,
   type MapCamera,
+  toScreenPoint,
   type Viewport,
 } from '@/domain/mapCamera';
 import type { MapViewHandle, MapViewProps } from '@/services/mapView';
@@ -24,6 +26,8 @@ export interface MapCameraControls {
   fitCoordinates: (coordinates: readonly Coordinate[]) => void;
   /** Keeps the current zoom unless `zoom` is given. */
   centerOn: (coordinate: Coordinate, zoom?: number) => void;
+  /** Centres on `coordinate` only if it is out of view. */
+  revealCoordinate: (coordinate: Coordinate) => void;
   zoomBy: (zoomDelta: number) => void;
   /** True from the start of the user's pan or pinch until the camera settles. */
   isPanning: () => boolean;
@@ -62,6 +66,21 @@ export function useMapCamera(
     mapViewRef.current?.moveCamera(target, { isAnimated: isAnimated && !isMotionReduced });
   }
 
+  function revealCoordinate(coordinate: Coordinate): void {
+    const isVisible = (candidate: MapCamera, current: Viewport): boolean =>
+      isPointVisible(toScreenPoint(coordinate, candidate, current.size), current);
+    if (isVisible(camera, viewport)) return;
+    // The sheet may be on its way down, after which the present framing may be enough.
+    setFraming({
+      getCamera: (current) => {
+        const framed = framing?.getCamera(current) ?? camera;
+        return isVisible(framed, current)
+          ? framed
+          : centerCamera(coordinate, framed.zoom, current.insets);
+      },
+    });
+  }
+
   const applyFraming = useEffectEvent(() => {
     if (!framing || !isMounted) return;
     const isCovered = getUncoveredSize(viewport).height < MIN_REFRAME_HEIGHT;
@@ -88,6 +107,7 @@ export function useMapCamera(
       },
       centerOn: (coordinate, zoom = camera.zoom) =>
         setFraming({ getCamera: ({ insets }) => centerCamera(coordinate, zoom, insets) }),
+      revealCoordinate,
       zoomBy: (zoomDelta) => {
         const { insets } = viewport;
         setFraming(null);
