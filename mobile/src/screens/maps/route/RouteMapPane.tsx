@@ -1,19 +1,104 @@
-import { type ReactElement, useRef } from 'react';
+import type { Coordinate } from '@thereby/contract';
+import { type ReactElement, useRef, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 
-import { CameraButtons } from '@/components/map/CameraButtons';
-import { InteractiveMap, type InteractiveMapHandle } from '@/components/map/InteractiveMap';
-import { useServices } from '@/services/services';
+import { CAMERA_BUTTONS_INSET, CameraButtons } from '@/components/map/CameraButtons';
+import type { InteractiveMapHandle } from '@/components/map/InteractiveMap';
+import { useMeasuredHeight } from '@/components/map/useMeasuredHeight';
+import { pageStyles } from '@/components/Page';
+import { RouteFailureBanner } from '@/screens/RouteFailureBanner';
+import { spacing } from '@/theme';
 
 import type { MapPaneProps } from '../mapPaneProps';
+import { DroppedPinPopup } from './DroppedPinPopup';
+import { EndpointsPill } from './EndpointsPill';
+import { ItinerarySheet } from './ItinerarySheet';
+import { MarkerProvider } from './markerContext';
+import { NoRouteSheet } from './NoRouteSheet';
+import { RouteMap } from './RouteMap';
+import { useItinerary } from './useItinerary';
+import { useRouteCamera } from './useRouteCamera';
+import { useRouteEndpoints } from './useRouteEndpoints';
 
-export function RouteMapPane({ topInset }: MapPaneProps): ReactElement {
-  const { MapView } = useServices();
+function RouteMapLayers({ navigation, topInset }: MapPaneProps): ReactElement {
+  const itinerary = useItinerary();
+  const { entries, status, moveEndpoint, swapEndpoints, retry, dismissFailure } =
+    useRouteEndpoints();
   const mapRef = useRef<InteractiveMapHandle>(null);
-  const insets = { top: topInset, bottom: 0 };
+  const { fitRoute, showPosition } = useRouteCamera(mapRef, entries, itinerary?.route.polyline);
+  const [pillsHeight, handlePillsLayout] = useMeasuredHeight();
+  const [sheetHeight, setSheetHeight] = useState(0);
+  const [droppedCoordinate, setDroppedCoordinate] = useState<Coordinate | null>(null);
+  const insets = { top: topInset + pillsHeight, right: CAMERA_BUTTONS_INSET, bottom: sheetHeight };
+  const openDistance = (): void => navigation.navigate('Distance');
+
   return (
-    <>
-      <InteractiveMap ref={mapRef} MapView={MapView} insets={insets} pins={[]} />
-      <CameraButtons mapRef={mapRef} insets={insets} />
-    </>
+    <View style={styles.pane}>
+      <RouteMap
+        ref={mapRef}
+        insets={insets}
+        entries={entries}
+        itinerary={itinerary}
+        onEndpointMove={moveEndpoint}
+        onLongPress={setDroppedCoordinate}
+      />
+      <View
+        onLayout={handlePillsLayout}
+        style={[pageStyles.column, styles.pills, { marginTop: topInset }]}
+      >
+        <EndpointsPill
+          entries={entries}
+          isBusy={status === 'pending'}
+          onEdit={openDistance}
+          onSwap={swapEndpoints}
+        />
+        {itinerary && (status === 'offline' || status === 'noRoute') && (
+          <RouteFailureBanner failure={status} onRetry={retry} onDismiss={dismissFailure} />
+        )}
+      </View>
+      <CameraButtons
+        mapRef={mapRef}
+        insets={insets}
+        fit={itinerary ? { label: 'Fit route', onPress: fitRoute } : undefined}
+      />
+      {itinerary ? (
+        <ItinerarySheet
+          itinerary={itinerary}
+          topInset={topInset}
+          onHeightChange={setSheetHeight}
+          onShowPosition={showPosition}
+          onEditEndpoints={openDistance}
+          onShowNearby={(center) => navigation.setParams({ pane: 'nearby', center })}
+        />
+      ) : (
+        <NoRouteSheet
+          entries={entries}
+          status={status}
+          topInset={topInset}
+          onHeightChange={setSheetHeight}
+          onRetry={retry}
+          onEditEndpoints={openDistance}
+        />
+      )}
+      {droppedCoordinate && (
+        <DroppedPinPopup
+          onSelect={(name) => moveEndpoint(name, droppedCoordinate)}
+          onClose={() => setDroppedCoordinate(null)}
+        />
+      )}
+    </View>
   );
 }
+
+export function RouteMapPane(props: MapPaneProps): ReactElement {
+  return (
+    <MarkerProvider>
+      <RouteMapLayers {...props} />
+    </MarkerProvider>
+  );
+}
+
+const styles = StyleSheet.create({
+  pane: { flex: 1 },
+  pills: { gap: spacing.sm, pointerEvents: 'box-none' },
+});
