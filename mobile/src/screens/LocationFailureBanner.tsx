@@ -1,4 +1,5 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
+import { AppState } from 'react-native';
 
 import { Banner } from '@/components/Banner';
 import { useAppDispatch } from '@/hooks/useAppStore';
@@ -17,8 +18,23 @@ export function LocationFailureBanner({
 }: LocationFailureBannerProps): ReactElement {
   const dispatch = useAppDispatch();
   const { location } = useServices();
+  const [isInSettings, setIsInSettings] = useState(false);
+
+  // Only after Settings: Android's permission dialog also returns the app to the foreground.
+  const handleReturn = useEffectEvent(() => {
+    setIsInSettings(false);
+    onRetry();
+  });
+  useEffect(() => {
+    if (!isInSettings) return;
+    const subscription = AppState.addEventListener('change', (appState) => {
+      if (appState === 'active') handleReturn();
+    });
+    return () => subscription.remove();
+  }, [isInSettings]);
 
   function openSettings(): void {
+    setIsInSettings(true);
     location.openSettings().catch(() => dispatch(toastShown('Couldn’t open Settings.')));
   }
 
