@@ -3,6 +3,7 @@ import * as v from 'valibot';
 
 import { createRangeError, createRequiredError, type FieldError } from './fieldRules';
 
+export const ADDRESS_NOT_FOUND_MESSAGE = 'Address not found';
 export const MY_LOCATION_LABEL = 'My location';
 export const DROPPED_PIN_LABEL = 'Dropped pin';
 const EARLIER_LOCATION_LABEL = 'Earlier location';

@@ -108,8 +108,8 @@ export function useNativeCamera(
   }, [moveCount, bottomInset]);
 
   // Padding lifts the provider's logo above the sheet. Mirroring it at the top keeps the camera's
-  // centre at the view's centre. iOS adds the safe area to the top padding by itself.
-  const implicitTopPadding = Platform.OS === 'ios' ? safeArea.top : 0;
+  // centre at the view's centre. iOS adds the status bar to a full-screen map's top padding.
+  const implicitTopPadding = Platform.OS === 'ios' && bottomInset > 0 ? safeArea.top : 0;
   const padding = clamp(settledInset, implicitTopPadding, (size.height - MIN_UNPADDED_HEIGHT) / 2);
 
   return {

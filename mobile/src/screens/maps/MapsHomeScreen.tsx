@@ -24,6 +24,7 @@ export function MapsHomeScreen({
   const switchTop = useSafeAreaInsets().top + spacing.md;
   const topInset = switchTop + sizes.touchTarget + spacing.md;
   const activePane = params?.pane ?? 'route';
+  const routePoint = params?.pane === 'nearby' ? params.center : undefined;
 
   function handlePaneChange(pane: typeof activePane): void {
     Keyboard.dismiss();
@@ -43,7 +44,7 @@ export function MapsHomeScreen({
         <RouteMapPane navigation={navigation} topInset={topInset} />
       </Pane>
       <Pane isActive={activePane === 'nearby'}>
-        <NearbyPane navigation={navigation} topInset={topInset} />
+        <NearbyPane navigation={navigation} topInset={topInset} routePoint={routePoint} />
       </Pane>
     </View>
   );

@@ -2,6 +2,7 @@ import type { Coordinate, Place } from '@thereby/contract';
 
 export type MapsParamList = {
   MapsHome: { pane: 'route' } | { pane: 'nearby'; center?: Coordinate } | undefined;
-  BusinessDetail: { place: Place };
+  /** `originLabel` names the point that `place.distanceM` is measured from. */
+  BusinessDetail: { place: Place; originLabel: string };
   Distance: undefined;
 };

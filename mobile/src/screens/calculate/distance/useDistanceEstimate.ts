@@ -1,6 +1,7 @@
 import { useWatch } from 'react-hook-form';
 
 import {
+  ADDRESS_NOT_FOUND_MESSAGE,
   type AddressEntries,
   type AddressEntry,
   createEndpoint,
@@ -58,7 +59,7 @@ export function useDistanceEstimate(): DistanceEstimate {
     const match = await geo.geocodeAddress(entry.text.trim(), signal);
     if (signal.aborted) return entry;
     if (!match) {
-      setError(name, { message: 'Address not found' });
+      setError(name, { message: ADDRESS_NOT_FOUND_MESSAGE });
       return entry;
     }
     const { label, ...coordinate } = match;

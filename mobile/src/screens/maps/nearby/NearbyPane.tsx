@@ -1,19 +1,143 @@
-import { type ReactElement, useRef } from 'react';
+import type { Category, Coordinate, Place } from '@thereby/contract';
+import { type ReactElement, useEffect, useEffectEvent, useRef, useState } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
 
-import { CameraButtons } from '@/components/map/CameraButtons';
+import { Button } from '@/components/Button';
+import { CAMERA_BUTTONS_INSET, CameraButtons } from '@/components/map/CameraButtons';
+import { FloatingPill } from '@/components/map/FloatingPill';
 import { InteractiveMap, type InteractiveMapHandle } from '@/components/map/InteractiveMap';
+import { useMeasuredHeight } from '@/components/map/useMeasuredHeight';
 import { useServices } from '@/services/services';
+import { spacing } from '@/theme';
 
 import type { MapPaneProps } from '../mapPaneProps';
+import { CategoryChips } from './CategoryChips';
+import { createNearbyPins, getCenteredExtent } from './nearbyMapContent';
+import { OriginSearch } from './OriginSearch';
+import { PlacesSheet } from './PlacesSheet';
+import { useNearbyPlaces } from './useNearbyPlaces';
+import { useSearchOrigin } from './useSearchOrigin';
 
-export function NearbyPane({ topInset }: MapPaneProps): ReactElement {
+/** Shows roughly the search radius across a phone. */
+const SEARCH_AREA_ZOOM = 12;
+/** Framing all twenty places would pile their pins up. */
+const FRAMED_PLACE_COUNT = 5;
+const NO_PLACES: Place[] = [];
+
+interface NearbyPaneProps extends MapPaneProps {
+  /** Set by "Nearby here" on the route map. */
+  routePoint: Coordinate | undefined;
+}
+
+export function NearbyPane({ navigation, topInset, routePoint }: NearbyPaneProps): ReactElement {
   const { MapView } = useServices();
   const mapRef = useRef<InteractiveMapHandle>(null);
-  const insets = { top: topInset, bottom: 0 };
+  const [controlsHeight, handleControlsLayout] = useMeasuredHeight();
+  const [sheetHeight, setSheetHeight] = useState(0);
+  const insets = {
+    top: topInset + controlsHeight,
+    bottom: sheetHeight,
+    left: CAMERA_BUTTONS_INSET,
+    right: CAMERA_BUTTONS_INSET,
+  };
+
+  const originState = useSearchOrigin(routePoint);
+  const { origin } = originState;
+  const center = origin?.coordinate;
+  const [category, setCategory] = useState<Category>('gas_station');
+  const lookup = useNearbyPlaces(center, category);
+  const places = lookup.value ?? NO_PLACES;
+  const [selectedPlaceId, setSelectedPlaceId] = useState<string | null>(null);
+
+  // A pan belongs to the centre that it started from, so a new centre discards it.
+  const [pan, setPan] = useState<{ from: Coordinate | undefined; to: Coordinate } | null>(null);
+  const pannedFocus = pan && pan.from === center ? pan.to : null;
+
+  function frameNearestPlaces(count: number): void {
+    if (center) mapRef.current?.fitCoordinates(getCenteredExtent(center, places.slice(0, count)));
+  }
+
+  useEffect(() => {
+    if (center) mapRef.current?.centerOn(center, SEARCH_AREA_ZOOM);
+  }, [center]);
+
+  const handlePlacesChange = useEffectEvent(() => {
+    if (!pannedFocus && !mapRef.current?.isPanning()) frameNearestPlaces(FRAMED_PLACE_COUNT);
+  });
+  useEffect(() => handlePlacesChange(), [places]);
+
+  function selectCategory(nextCategory: Category): void {
+    if (nextCategory === category) return;
+    setCategory(nextCategory);
+    setPan(null);
+  }
+
+  function openPlace(placeId: string): void {
+    const place = places.find(({ id }) => id === placeId);
+    if (!place || !origin) return;
+    setSelectedPlaceId(placeId);
+    navigation.navigate('BusinessDetail', { place, originLabel: origin.label });
+  }
+
+  function openListedPlace(place: Place): void {
+    const rank = places.indexOf(place) + 1;
+    if (rank > FRAMED_PLACE_COUNT && !pannedFocus) frameNearestPlaces(rank);
+    openPlace(place.id);
+  }
+
+  function showAllPlaces(): void {
+    setPan(null);
+    frameNearestPlaces(places.length);
+  }
+
   return (
     <>
-      <InteractiveMap ref={mapRef} MapView={MapView} insets={insets} pins={[]} />
-      <CameraButtons mapRef={mapRef} insets={insets} />
+      <InteractiveMap
+        ref={mapRef}
+        MapView={MapView}
+        insets={insets}
+        pins={origin ? createNearbyPins(origin, places, selectedPlaceId) : []}
+        onPress={() => Keyboard.dismiss()}
+        onPinPress={openPlace}
+        onPanStart={() => Keyboard.dismiss()}
+        onPanEnd={(focus) => setPan({ from: center, to: focus })}
+      />
+      <View style={[styles.controls, { top: topInset }]} onLayout={handleControlsLayout}>
+        <OriginSearch {...originState} />
+        <CategoryChips value={category} onChange={selectCategory} />
+      </View>
+      {pannedFocus && (
+        <FloatingPill style={[styles.searchArea, { top: insets.top }]}>
+          <Button
+            variant="link"
+            icon="refresh"
+            label="Search this area"
+            onPress={() => originState.searchArea(pannedFocus)}
+            style={styles.searchAreaButton}
+          />
+        </FloatingPill>
+      )}
+      <CameraButtons
+        mapRef={mapRef}
+        insets={insets}
+        fit={places.length > 0 ? { label: 'Show all places', onPress: showAllPlaces } : undefined}
+      />
+      <PlacesSheet
+        origin={origin}
+        isLocating={originState.locationFix.isLocating}
+        category={category}
+        lookup={lookup}
+        selectedPlaceId={selectedPlaceId}
+        topInset={insets.top}
+        onPlacePress={openListedPlace}
+        onHeightChange={setSheetHeight}
+      />
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  controls: { position: 'absolute', left: 0, right: 0, pointerEvents: 'box-none' },
+  searchArea: { position: 'absolute', alignSelf: 'center' },
+  searchAreaButton: { paddingHorizontal: spacing.lg },
+});
