@@ -25,6 +25,12 @@ export interface ActualSpeed {
   isReadingRepeated: boolean;
 }
 
+/** Has one field or the other. */
+export interface ActualSpeedResult {
+  actualSpeed?: ActualSpeed;
+  error?: string;
+}
+
 /** `items` must not be empty. The first of two equally close items wins. */
 function findClosest<T>(items: T[], getDifference: (item: T) => number): T {
   return items.reduce((closest, item) =>
@@ -40,7 +46,7 @@ function toStartReading({ reading, zone }: ActualArrival, input: TripInput): Clo
 export function calculateActualSpeed(
   { input, result }: CalculatedTrip,
   arrival: ActualArrival,
-): ActualSpeed | { error: string } {
+): ActualSpeedResult {
   const possibleTotals = findInstants(toStartReading(arrival, input), input.startZone).map(
     (instant) => getMinutesBetween(Date.parse(input.departure), instant),
   );
@@ -55,7 +61,7 @@ export function calculateActualSpeed(
   const calculateSpeed = (minutes: number): number =>
     roundHalfUp(getExactDistance(input).mul(MINUTES_PER_HOUR).div(minutes), 1);
   const rowTotals = result.chartRows.map((row) => row.totalMin);
-  return {
+  const actualSpeed = {
     movingSpeed: calculateSpeed(totalMin - result.stopMin),
     overallSpeed: calculateSpeed(totalMin),
     totalMin,
@@ -64,4 +70,5 @@ export function calculateActualSpeed(
     isOutsideChart: totalMin < Math.min(...rowTotals) || totalMin > Math.max(...rowTotals),
     isReadingRepeated: possibleTotals.length > 1,
   };
+  return { actualSpeed };
 }

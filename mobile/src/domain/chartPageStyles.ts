@@ -28,13 +28,13 @@ dl { display: flex; justify-content: space-between; gap: 5mm; padding-top: 3mm; 
 dt, small { font-size: 8.5pt; font-weight: 400; }
 dd { font-weight: 700; }
 table { width: 100%; margin: 5mm 0 3mm; border-collapse: collapse; }
-th, td { padding: 2.5mm 2mm; text-align: right; white-space: nowrap; }
+th, td { padding: 3mm 1.5mm; text-align: right; white-space: nowrap; }
 th:first-child { text-align: left; }
 thead th { border-bottom: 0.5mm solid; vertical-align: top; }
 thead small { display: block; }
 tbody tr { border-bottom: 0.2mm solid #888; }
 tbody tr.base { border: 0.7mm solid #000; font-weight: 700; }
-time { display: inline-block; min-width: 4.6em; }
+time { display: inline-block; min-width: 5.3em; }
 footer { margin-top: 7mm; }
 .blanks { display: flex; gap: 6mm; margin-top: 14mm; }
 .blanks small { flex: 1; padding-top: 1mm; border-top: 0.3mm solid; }

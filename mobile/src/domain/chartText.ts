@@ -41,14 +41,14 @@ export function formatChartRow(row: ChartRow, locale: DeviceLocale): ChartRowTex
   };
 }
 
-/** "50 mph takes 1 h longer than your 60 mph." */
+/** "50 mph takes 1 h longer than 60 mph." */
 export function describeChartRow(row: ChartRow, input: TripInput): string {
   const speed = formatSpeed(row.speed, input.distanceUnit);
   const baseSpeed = formatSpeed(input.speed, input.distanceUnit);
-  if (isBaseRow(row, input)) return `${speed} is your plan. Tap another speed to compare.`;
-  if (row.deltaMin === 0) return `${speed} takes as long as your ${baseSpeed}.`;
+  if (isBaseRow(row, input)) return `${speed} is your plan. Tap a bar to compare.`;
+  if (row.deltaMin === 0) return `${speed} takes as long as ${baseSpeed}.`;
   const comparison = row.deltaMin > 0 ? 'longer' : 'less';
-  return `${speed} takes ${describeDuration(row.deltaMin)} ${comparison} than your ${baseSpeed}.`;
+  return `${speed} takes ${describeDuration(row.deltaMin)} ${comparison} than ${baseSpeed}.`;
 }
 
 export function describeActualSpeed(actualSpeed: ActualSpeed, input: TripInput): string {

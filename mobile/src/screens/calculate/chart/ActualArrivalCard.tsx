@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
@@ -7,8 +7,8 @@ import { DateTimeField } from '@/components/fields/DateTimeField';
 import { FieldHint } from '@/components/fields/FieldHint';
 import { Figure } from '@/components/Figure';
 import { type Segment, SegmentedControl } from '@/components/SegmentedControl';
-import type { ActualArrival, ActualSpeed, ClockZone } from '@/domain/actualSpeed';
-import { ACTUAL_SPEED_HELP, describeActualSpeed } from '@/domain/chartText';
+import type { ActualArrival, ActualSpeedResult, ClockZone } from '@/domain/actualSpeed';
+import { describeActualSpeed } from '@/domain/chartText';
 import { formatSpeed } from '@/domain/quantityFormat';
 import type { CalculatedTrip } from '@/domain/tripRecords';
 
@@ -17,11 +17,9 @@ const ZONE_SEGMENTS: Segment<ClockZone>[] = [
   { value: 'destination', label: 'Destination time' },
 ];
 
-interface ActualArrivalCardProps {
+interface ActualArrivalCardProps extends ActualSpeedResult {
   trip: CalculatedTrip;
-  arrival: ActualArrival | null;
-  actualSpeed: ActualSpeed | undefined;
-  error: string | undefined;
+  arrival: ActualArrival;
   onChange: (arrival: ActualArrival | null) => void;
 }
 
@@ -32,53 +30,42 @@ export function ActualArrivalCard({
   error,
   onChange,
 }: ActualArrivalCardProps): ReactElement {
-  // On arrival a phone shows the destination's time.
-  const [zone, setZone] = useState<ClockZone>('destination');
-  const plannedReading = zone === 'start' ? result.arriveStart : result.arriveDest;
-
-  function changeZone(changedZone: ClockZone): void {
-    setZone(changedZone);
-    if (arrival) onChange({ ...arrival, zone: changedZone });
-  }
-
+  const unit = input.distanceUnit;
   return (
     <Card variant="form">
       <DateTimeField
-        label="Arrived?"
-        help={`${ACTUAL_SPEED_HELP}\n\nOr enter that time here for the exact speed while moving, with your planned stops taken out.`}
-        accessory={
-          arrival && <Button variant="link" label="Clear" onPress={() => onChange(null)} />
-        }
-        value={arrival?.reading ?? plannedReading}
-        valueText={arrival ? undefined : 'Pick your arrival time'}
+        label="Actual arrival"
+        help="When you really arrived. Your average while moving leaves out the trip’s stops, so edit them if they took more or less time than planned."
+        accessory={<Button variant="link" label="Clear" onPress={() => onChange(null)} />}
+        value={arrival.reading}
         error={error}
-        onChange={(reading) => onChange({ reading, zone })}
+        onChange={(reading) => onChange({ ...arrival, reading })}
       />
       {input.tzOffsetHours !== 0 && (
         <SegmentedControl
           label="Arrival time zone"
           segments={ZONE_SEGMENTS}
-          value={zone}
-          onChange={changeZone}
+          value={arrival.zone}
+          onChange={(zone) => onChange({ ...arrival, zone })}
         />
       )}
-      <Columns>
-        <Figure
-          label="Average while moving"
-          value={actualSpeed ? formatSpeed(actualSpeed.movingSpeed, input.distanceUnit) : '–'}
-        />
-        {result.stopMin > 0 && (
-          <Figure
-            label="Average with stops"
-            value={actualSpeed ? formatSpeed(actualSpeed.overallSpeed, input.distanceUnit) : '–'}
-          />
-        )}
-      </Columns>
-      <FieldHint>
-        {actualSpeed
-          ? describeActualSpeed(actualSpeed, input)
-          : 'Enter the time to see your actual speed.'}
-      </FieldHint>
+      {actualSpeed && (
+        <>
+          <Columns>
+            <Figure
+              label="Average while moving"
+              value={formatSpeed(actualSpeed.movingSpeed, unit)}
+            />
+            {result.stopMin > 0 && (
+              <Figure
+                label="Average with stops"
+                value={formatSpeed(actualSpeed.overallSpeed, unit)}
+              />
+            )}
+          </Columns>
+          <FieldHint>{describeActualSpeed(actualSpeed, input)}</FieldHint>
+        </>
+      )}
     </Card>
   );
 }

@@ -3,12 +3,16 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { ChartBar } from './ChartBar';
 import type { ChartItemsProps } from './chartItem';
-import { getBarLabelLayout } from './chartLayout';
+import { getBarLabelInterval } from './chartLayout';
 
 export function BarChart({ items, unit, onSelect }: ChartItemsProps): ReactElement {
   const viewport = useWindowDimensions();
-  const labels = getBarLabelLayout(
-    items.map((item) => item.text),
+  const totalInterval = getBarLabelInterval(
+    items.map((item) => item.text.total),
+    viewport,
+  );
+  const speedInterval = getBarLabelInterval(
+    items.map((item) => item.text.speed),
     viewport,
   );
   const longestMin = Math.max(1, ...items.map((item) => item.row.totalMin));
@@ -21,8 +25,8 @@ export function BarChart({ items, unit, onSelect }: ChartItemsProps): ReactEleme
           item={item}
           unit={unit}
           heightFraction={item.row.totalMin / longestMin}
-          hasLabels={(index - selectedIndex) % labels.interval === 0}
-          labelWidth={labels.width}
+          hasTotalLabel={(index - selectedIndex) % totalInterval === 0}
+          hasSpeedLabel={(index - selectedIndex) % speedInterval === 0}
           onSelect={onSelect}
         />
       ))}

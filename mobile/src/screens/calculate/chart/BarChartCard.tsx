@@ -18,7 +18,7 @@ export function BarChartCard({
   return (
     <Card variant="form">
       <Field
-        label="Total time by speed"
+        label="Time by speed"
         help={`Each bar is the whole trip at one speed, stops included.\n\n${ACTUAL_SPEED_HELP}`}
         accessory={
           <Button

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { type StyleProp, StyleSheet, type TextStyle, View } from 'react-native';
 import Svg, { Rect } from 'react-native-svg';
 
 import { AppText } from '@/components/AppText';
@@ -14,34 +14,35 @@ import { MAX_BAR_LABEL_SCALE } from './chartLayout';
 
 const MIN_HEIGHT = 2;
 const MAX_HEIGHT = 124;
+/** Reserved, so that the chart keeps its height when the tallest bar loses its label. */
+const LABELS_HEIGHT = 42;
 const CORNER_RADIUS = 6;
 
 interface ChartBarProps extends Omit<ChartItemsProps, 'items'> {
   item: ChartItem;
   /** Of the tallest bar's height, from 0 to 1. */
   heightFraction: number;
-  hasLabels: boolean;
-  labelWidth: number;
+  hasTotalLabel: boolean;
+  hasSpeedLabel: boolean;
 }
 
 export function ChartBar({
-  item: { row, text, isSelected, isClosest },
+  item: { row, text, isBase, isSelected, isClosest },
   unit,
   heightFraction,
-  hasLabels,
-  labelWidth,
+  hasTotalLabel,
+  hasSpeedLabel,
   onSelect,
 }: ChartBarProps): ReactElement {
   const { colors } = useTheme();
   const height = Math.max(Math.round(heightFraction * MAX_HEIGHT), MIN_HEIGHT);
-  const renderLabel = (label: string): ReactElement => (
+  const renderLabel = (label: string, style?: StyleProp<TextStyle>): ReactElement => (
     <AppText
       variant={isSelected ? 'strongHint' : 'hint'}
       color={isSelected ? 'text' : 'label'}
       centered
-      numberOfLines={1}
       maxFontSizeMultiplier={MAX_BAR_LABEL_SCALE}
-      style={[styles.label, { minWidth: labelWidth }, !hasLabels && styles.hidden]}
+      style={[styles.label, style]}
     >
       {label}
     </AppText>
@@ -55,7 +56,8 @@ export function ChartBar({
       style={styles.column}
     >
       {isClosest && <Icon name="flag" size={sizes.smallIcon} />}
-      {renderLabel(text.total)}
+      {isBase && renderLabel('Plan', { color: colors.action })}
+      {hasTotalLabel && renderLabel(text.total)}
       <View style={styles.bar}>
         {/* The rectangle overflows the canvas, so that only its top corners are round. */}
         <Svg width="100%" height={height}>
@@ -67,15 +69,22 @@ export function ChartBar({
           />
         </Svg>
       </View>
-      {renderLabel(text.speed)}
+      {renderLabel(text.speed, !hasSpeedLabel && styles.hidden)}
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
   // Nine bars cannot each be 44 wide; the table's rows are the full-size targets.
-  column: { flex: 1, minWidth: 0, justifyContent: 'flex-end', gap: spacing.xs / 2 },
+  column: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: MAX_HEIGHT + LABELS_HEIGHT,
+    justifyContent: 'flex-end',
+    gap: spacing.xs / 2,
+  },
   bar: { alignSelf: 'stretch', marginHorizontal: spacing.xs / 2, pointerEvents: 'none' },
-  label: { pointerEvents: 'none' },
+  // A label may be wider than its bar.
+  label: { alignSelf: 'stretch', marginHorizontal: -spacing.xl, pointerEvents: 'none' },
   hidden: { opacity: 0 },
 });

@@ -48,11 +48,11 @@ function renderValue(value: string, color?: ColorName): ReactElement {
   );
 }
 
-function renderArrival({ time, date }: ArrivalText): ReactElement {
+function renderArrival({ time, date }: ArrivalText, textAlign: 'left' | 'right'): ReactElement {
   return (
     <>
       {renderValue(time)}
-      <AppText variant="hint" color="hint">
+      <AppText variant="hint" color="hint" style={{ textAlign }}>
         {date}
       </AppText>
     </>
@@ -84,8 +84,8 @@ export function ChartTableRow({ item, unit, layout, onSelect }: ChartTableRowPro
           </>
         }
         total={renderValue(text.total)}
-        start={renderArrival(text.start)}
-        destination={renderArrival(text.destination)}
+        start={renderArrival(text.start, layout.isStacked ? 'left' : 'right')}
+        destination={renderArrival(text.destination, 'right')}
         difference={renderValue(text.difference, getDifferenceColor(row.deltaMin))}
       />
       {isClosest && (

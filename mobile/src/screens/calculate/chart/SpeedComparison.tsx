@@ -7,6 +7,7 @@ import { describeChartRow, formatChartRow, isBaseRow } from '@/domain/chartText'
 import type { CalculatedTrip } from '@/domain/tripRecords';
 
 import { ActualArrivalCard } from './ActualArrivalCard';
+import { ActualArrivalPrompt } from './ActualArrivalPrompt';
 import { BarChart } from './BarChart';
 import { BarChartCard } from './BarChartCard';
 import { ChartTable } from './ChartTable';
@@ -18,8 +19,7 @@ export function SpeedComparison({ trip }: { trip: CalculatedTrip }): ReactElemen
   const [arrival, setArrival] = useState<ActualArrival | null>(null);
   const { input, result } = trip;
 
-  const outcome = arrival && calculateActualSpeed(trip, arrival);
-  const actualSpeed = outcome && !('error' in outcome) ? outcome : undefined;
+  const { actualSpeed, error } = arrival ? calculateActualSpeed(trip, arrival) : {};
   // A new increment can remove the tapped speed from the chart.
   const selectedRow =
     result.chartRows.find((row) => row.speed === tappedSpeed) ??
@@ -47,13 +47,17 @@ export function SpeedComparison({ trip }: { trip: CalculatedTrip }): ReactElemen
         </AppText>
       </BarChartCard>
       <ChartTable items={items} unit={input.distanceUnit} onSelect={setTappedSpeed} />
-      <ActualArrivalCard
-        trip={trip}
-        arrival={arrival}
-        actualSpeed={actualSpeed}
-        error={outcome && 'error' in outcome ? outcome.error : undefined}
-        onChange={changeArrival}
-      />
+      {arrival ? (
+        <ActualArrivalCard
+          trip={trip}
+          arrival={arrival}
+          actualSpeed={actualSpeed}
+          error={error}
+          onChange={changeArrival}
+        />
+      ) : (
+        <ActualArrivalPrompt trip={trip} onPick={changeArrival} />
+      )}
     </>
   );
 }

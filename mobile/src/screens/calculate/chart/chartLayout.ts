@@ -1,14 +1,16 @@
 import type { ScaledSize } from 'react-native';
 
 import type { ChartRowText } from '@/domain/chartText';
-import { sizes, spacing, type TextVariant, typography } from '@/theme';
+import { sizes, spacing, typography } from '@/theme';
 
-// Widths are estimated rather than measured, so that the first frame already has its final layout.
-
-/** Barlow's widest average over digits and dates, as a fraction of the font size. */
-const CHARACTER_WIDTH_EM = 0.5;
-/** The speed column is as wide as its heading at least. */
-const WIDEST_SPEED_HEADING = 'km/h ';
+// Widths come from Barlow's metrics rather than from onLayout, so that the first frame already has
+// its final layout. Each is a multiple of the font size.
+const DIGIT_EM = 0.55;
+const SEPARATOR_EM = 0.36;
+/** "Wed, Aug 24". */
+const WIDEST_DATE_EM = 5.45;
+/** "km/h". */
+const WIDEST_SPEED_HEADING_EM = 2.35;
 
 export const MAX_BAR_LABEL_SCALE = 1.4;
 export const TABLE_ROW_PADDING = spacing.md;
@@ -22,15 +24,13 @@ export interface TableLayout {
   isStacked: boolean;
 }
 
-export interface BarLabelLayout {
-  /** 1 labels every bar, 2 every second bar, and so on. */
-  interval: number;
-  width: number;
-}
-
-function estimateWidestText(texts: string[], variant: TextVariant): number {
-  const characterCount = Math.max(...texts.map((text) => text.length));
-  return characterCount * typography[variant].fontSize * CHARACTER_WIDTH_EM;
+/** The widest of `texts`, which hold digits, signs, colons and decimal points. */
+function estimateWidthEm(texts: string[]): number {
+  const widths = texts.map((text) => {
+    const digitCount = text.replace(/[.:]/g, '').length;
+    return digitCount * DIGIT_EM + (text.length - digitCount) * SEPARATOR_EM;
+  });
+  return Math.max(...widths);
 }
 
 function getCardWidth({ width }: Viewport): number {
@@ -38,33 +38,28 @@ function getCardWidth({ width }: Viewport): number {
 }
 
 export function getTableLayout(rows: ChartRowText[], viewport: Viewport): TableLayout {
-  const columnWidths = [
-    estimateWidestText([WIDEST_SPEED_HEADING, ...rows.map((row) => row.speed)], 'label'),
-    estimateWidestText(
-      rows.map((row) => row.total),
-      'label',
-    ),
-    estimateWidestText(
-      rows.map((row) => row.start.date),
-      'hint',
-    ),
-    estimateWidestText(
-      rows.map((row) => row.destination.date),
-      'hint',
-    ),
-    estimateWidestText(
-      rows.map((row) => row.difference),
-      'label',
-    ),
-  ].map((textWidth) => textWidth * viewport.fontScale + spacing.xs);
-  const rowWidth = columnWidths.reduce((sum, width) => sum + width, 2 * TABLE_ROW_PADDING);
-  return { columnWidths, isStacked: rowWidth > getCardWidth(viewport) };
+  const valueSize = typography.label.fontSize * viewport.fontScale;
+  const hintSize = typography.hint.fontSize * viewport.fontScale;
+  const estimateColumn = (column: 'speed' | 'total' | 'difference'): number =>
+    estimateWidthEm(rows.map((row) => row[column])) * valueSize;
+  const textWidths = [
+    Math.max(estimateColumn('speed'), WIDEST_SPEED_HEADING_EM * hintSize),
+    estimateColumn('total'),
+    WIDEST_DATE_EM * hintSize,
+    WIDEST_DATE_EM * hintSize,
+    estimateColumn('difference'),
+  ];
+  const usedWidth = textWidths.reduce((sum, width) => sum + width, 2 * TABLE_ROW_PADDING);
+  const gap = (getCardWidth(viewport) - usedWidth) / (textWidths.length - 1);
+  return {
+    columnWidths: textWidths.map((width, index) => (index === 0 ? width : gap + width)),
+    isStacked: gap < spacing.xs,
+  };
 }
 
-export function getBarLabelLayout(rows: ChartRowText[], viewport: Viewport): BarLabelLayout {
-  const barWidth = (getCardWidth(viewport) - 2 * spacing.lg) / rows.length;
-  const labels = rows.flatMap((row) => [row.speed, row.total]);
-  const scale = Math.min(viewport.fontScale, MAX_BAR_LABEL_SCALE);
-  const interval = Math.ceil((estimateWidestText(labels, 'hint') * scale) / barWidth);
-  return { interval, width: interval * barWidth + spacing.sm };
+/** 1 if `labels` fit one to a bar, 2 if only every second bar can have one, and so on. */
+export function getBarLabelInterval(labels: string[], viewport: Viewport): number {
+  const barWidth = (getCardWidth(viewport) - 2 * spacing.lg) / labels.length;
+  const fontSize = typography.hint.fontSize * Math.min(viewport.fontScale, MAX_BAR_LABEL_SCALE);
+  return Math.ceil((estimateWidthEm(labels) * fontSize) / barWidth);
 }
