@@ -1,11 +1,9 @@
-import {
-  StackActions,
-  useNavigation,
-  useNavigationState,
-  usePreventRemove,
-  useRoute,
-} from '@react-navigation/native';
+import { StackActions, usePreventRemove } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
+
+import type { TabStackScreenProps } from '@/screens/tabParamList';
+
+import type { NotesParamList } from '../paramList';
 
 interface CloseGuard {
   /** The user tried to leave with unsaved changes. */
@@ -16,24 +14,29 @@ interface CloseGuard {
 }
 
 /** Intercepts Back, the swipe gesture and a press on the active tab while there are changes. */
-export function useCloseGuard(hasUnsavedChanges: boolean): CloseGuard {
-  const navigation = useNavigation();
-  const routeKey = useRoute().key;
-  const stackKey = useNavigationState((state) => state.key);
-  const isCovered = useNavigationState((state) =>
-    state.routes.slice(0, -1).some((route) => route.key === routeKey),
-  );
+export function useCloseGuard(
+  { navigation, route }: TabStackScreenProps<NotesParamList, 'NoteEditor'>,
+  hasUnsavedChanges: boolean,
+): CloseGuard {
   const [status, setStatus] = useState<'editing' | 'confirming' | 'closing'>('editing');
+
+  usePreventRemove(hasUnsavedChanges && status !== 'closing', () => setStatus('confirming'));
+
   // An editor stays under a newer one only to keep its unsaved changes.
-  const shouldClose = status === 'closing' || (isCovered && !hasUnsavedChanges);
+  useEffect(
+    () =>
+      navigation.addListener('state', ({ data }) => {
+        const isCovered = data.state.routes.at(-1)?.key !== route.key;
+        if (isCovered && !hasUnsavedChanges) setStatus('closing');
+      }),
+    [navigation, route.key, hasUnsavedChanges],
+  );
 
-  usePreventRemove(hasUnsavedChanges && !shouldClose, () => setStatus('confirming'));
-
-  // In an effect, so that the guard above is already off.
+  // In an effect, so that the guard is already off. `target` pops this route, not the top one.
   useEffect(() => {
-    if (shouldClose)
-      navigation.dispatch({ ...StackActions.pop(), source: routeKey, target: stackKey });
-  }, [shouldClose, navigation, routeKey, stackKey]);
+    if (status === 'closing')
+      navigation.dispatch((state) => ({ ...StackActions.pop(), target: state.key }));
+  }, [status, navigation]);
 
   return {
     isConfirming: status === 'confirming',

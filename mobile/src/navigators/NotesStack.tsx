@@ -2,6 +2,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 
 import { NoteEditorScreen } from '@/screens/notes/editor/NoteEditorScreen';
+import { NoteCleanupScreen } from '@/screens/notes/list/NoteCleanupScreen';
 import { NoteListScreen } from '@/screens/notes/list/NoteListScreen';
 import type { NotesParamList } from '@/screens/notes/paramList';
 
@@ -23,6 +24,7 @@ export function NotesStack(): ReactElement {
     <Stack.Navigator screenOptions={useStackOptions()}>
       <Stack.Screen name="NoteList" component={NoteListScreen} />
       <Stack.Screen name="NoteEditor" component={NoteEditorScreen} getId={getEditorId} />
+      <Stack.Screen name="NoteCleanup" component={NoteCleanupScreen} />
     </Stack.Navigator>
   );
 }

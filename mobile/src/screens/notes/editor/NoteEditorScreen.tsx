@@ -1,7 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { ConfirmDialog } from '@/components/ConfirmDialog';
@@ -17,6 +16,7 @@ import type { NotesParamList } from '../paramList';
 import { AttachTripButton } from './AttachTripButton';
 import { NoteTextCard } from './NoteTextCard';
 import { PlanAgainButton } from './PlanAgainButton';
+import { SaveErrorBanner } from './SaveErrorBanner';
 import { SnapshotSummary } from './SnapshotSummary';
 import { useNoteDraft } from './useNoteDraft';
 
@@ -26,7 +26,10 @@ export function NoteEditorScreen({
 }: TabStackScreenProps<NotesParamList, 'NoteEditor'>): ReactElement {
   const { draft, isNew, hasUnsavedChanges, isSaving, saveError, editDraft, saveDraft } =
     useNoteDraft(route.params);
-  const { isConfirming, cancelClose, closeEditor } = useCloseGuard(hasUnsavedChanges);
+  const { isConfirming, cancelClose, closeEditor } = useCloseGuard(
+    { navigation, route },
+    hasUnsavedChanges,
+  );
   const [isDeleting, setIsDeleting] = useState(false);
   return (
     <Page
@@ -44,7 +47,12 @@ export function NoteEditorScreen({
       }
       footer={
         <View style={styles.footer}>
-          {saveError !== null && <Banner icon="alert-circle" tone="error" message={saveError} />}
+          {saveError !== null && (
+            <SaveErrorBanner
+              error={saveError}
+              onOpenCleanup={() => navigation.navigate('NoteCleanup', { editedNoteId: draft.id })}
+            />
+          )}
           <Button label="Save" busy={isSaving} onPress={() => saveDraft(closeEditor)} />
         </View>
       }

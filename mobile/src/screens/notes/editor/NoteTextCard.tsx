@@ -33,7 +33,9 @@ export function NoteTextCard({ content, readOnly, onEdit }: NoteTextCardProps): 
         value={content.body}
         readOnly={readOnly}
         multiline
-        placeholder="Good stops, traffic, what to change next time"
+        // The page scrolls instead, which on iOS keeps the caret above the keyboard.
+        scrollEnabled={false}
+        placeholder="Stops, traffic, tips for next time"
         inputRef={bodyRef}
         onChangeText={(body) => onEdit({ body })}
       />

@@ -12,20 +12,16 @@ import { saveNote } from '@/store/noteThunks';
 
 import type { NotesParamList } from '../paramList';
 
+export type SaveError = 'empty' | 'sizeLimit' | 'storage';
+
 interface NoteDraftState {
   draft: NoteDraft;
   isNew: boolean;
   hasUnsavedChanges: boolean;
   isSaving: boolean;
-  saveError: string | null;
+  saveError: SaveError | null;
   editDraft: (edits: Partial<NoteContent>) => void;
   saveDraft: (onSaved: () => void) => void;
-}
-
-function describeSaveError(error: unknown): string {
-  return error instanceof RecordTooLargeError
-    ? 'Couldn’t save: your notes have reached their size limit. Shorten this one or delete an older one.'
-    : 'Couldn’t save this note. Check that your phone has free space, then try again.';
 }
 
 function isContentEqual(first: NoteContent, second: NoteContent): boolean {
@@ -50,7 +46,7 @@ export function useNoteDraft({ noteId, trip }: NotesParamList['NoteEditor'] = {}
   );
   const [edits, setEdits] = useState<Partial<NoteContent>>({});
   const [isSaving, setIsSaving] = useState(false);
-  const [saveError, setSaveError] = useState<string | null>(null);
+  const [saveError, setSaveError] = useState<SaveError | null>(null);
   const draft = { ...original, ...edits };
   const isNew = noteId === undefined;
 
@@ -61,13 +57,15 @@ export function useNoteDraft({ noteId, trip }: NotesParamList['NoteEditor'] = {}
 
   function saveDraft(onSaved: () => void): void {
     if (isNoteEmpty(draft)) {
-      setSaveError('Add a title or some text first.');
+      setSaveError('empty');
       return;
     }
     setIsSaving(true);
     setSaveError(null);
     dispatch(saveNote({ original, edits }))
-      .then(onSaved, (error) => setSaveError(describeSaveError(error)))
+      .then(onSaved, (error) =>
+        setSaveError(error instanceof RecordTooLargeError ? 'sizeLimit' : 'storage'),
+      )
       .finally(() => setIsSaving(false));
   }
 

@@ -1,11 +1,9 @@
-import { type ReactElement, useCallback, useState } from 'react';
-import { FlatList } from 'react-native';
+import type { ReactElement } from 'react';
 
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
-import { Page, pageStyles } from '@/components/Page';
+import { Page } from '@/components/Page';
 import { StatusView } from '@/components/StatusView';
-import type { Note } from '@/domain/note';
 import { formatCount } from '@/domain/quantityFormat';
 import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
 import type { TabStackScreenProps } from '@/screens/tabParamList';
@@ -13,28 +11,16 @@ import { selectNotesState } from '@/store/notesSlice';
 import { loadNotes } from '@/store/noteThunks';
 import { toastShown } from '@/store/toastSlice';
 
-import { DeleteNoteDialog } from '../DeleteNoteDialog';
 import type { NotesParamList } from '../paramList';
-import { NoteCard } from './NoteCard';
-import { useNoteListRef } from './useNoteListRef';
-
-/** In screen heights: the visible one and two either side. */
-const RENDER_WINDOW_SIZE = 5;
+import { NoteList } from './NoteList';
 
 export function NoteListScreen({
   navigation,
 }: TabStackScreenProps<NotesParamList, 'NoteList'>): ReactElement {
   const dispatch = useAppDispatch();
   const { notes, unreadableCount, hasReadFailed } = useAppSelector(selectNotesState);
-  const [noteToDelete, setNoteToDelete] = useState<Note | null>(null);
-  const listRef = useNoteListRef(notes.length);
   const isEmpty = notes.length === 0 && !hasReadFailed;
   const newNoteAction = { label: 'New note', onPress: () => navigation.navigate('NoteEditor') };
-  // Stable, so that scrolling does not re-render the cards already on screen.
-  const openNote = useCallback(
-    ({ id }: Note) => navigation.navigate('NoteEditor', { noteId: id }),
-    [navigation],
-  );
 
   async function retryRead(): Promise<void> {
     const isLoaded = await dispatch(loadNotes());
@@ -47,15 +33,9 @@ export function NoteListScreen({
       scrollable={false}
       action={!isEmpty && <Button {...newNoteAction} variant="link" icon="create-outline" />}
     >
-      <FlatList
-        ref={listRef}
-        data={notes}
-        renderItem={({ item }) => (
-          <NoteCard note={item} onOpen={openNote} onDelete={setNoteToDelete} />
-        )}
-        windowSize={RENDER_WINDOW_SIZE}
-        contentContainerStyle={pageStyles.content}
-        ListHeaderComponent={
+      <NoteList
+        notes={notes}
+        header={
           unreadableCount > 0 ? (
             <Banner
               icon="warning-outline"
@@ -64,7 +44,7 @@ export function NoteListScreen({
             />
           ) : null
         }
-        ListEmptyComponent={
+        emptyState={
           hasReadFailed ? (
             <StatusView
               icon="warning-outline"
@@ -83,9 +63,6 @@ export function NoteListScreen({
           )
         }
       />
-      {noteToDelete && (
-        <DeleteNoteDialog note={noteToDelete} onClose={() => setNoteToDelete(null)} />
-      )}
     </Page>
   );
 }
