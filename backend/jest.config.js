@@ -3,8 +3,10 @@ const ESM_ONLY_PACKAGES = [
   'geokdbush',
   'iso-3166',
   'kdbush',
+  'p-limit',
   'robust-predicates',
   'tinyqueue',
+  'yocto-queue',
 ];
 
 module.exports = {

@@ -11,7 +11,7 @@ import { NearbyController } from './nearby/nearby.controller';
 import { RouteController } from './route/route.controller';
 import { Router } from './route/router';
 
-/** What an entry point hands in. Nest calls the lifecycle hooks that an engine declares. */
+/** What an entry point hands in. */
 export interface Engines {
   geocoder: Geocoder;
   router: Router;

@@ -1,7 +1,7 @@
 import type { Coordinate } from '@thereby/contract';
 import { distance } from 'geokdbush';
 
-const METERS_PER_DEGREE = 111_195;
+export const METERS_PER_DEGREE = 111_195;
 
 export interface BoundingBox {
   south: number;

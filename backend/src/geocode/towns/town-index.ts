@@ -6,6 +6,7 @@ import sortBy from 'lodash/sortBy';
 
 import { getRegion, type Region } from './region';
 import { getTownNames } from './town-names';
+import { getDistanceMeters } from '../../common/geometry';
 import { toSearchKey } from '../../common/search-key';
 
 export interface Town extends Coordinate {
@@ -18,6 +19,7 @@ export interface Town extends Coordinate {
 
 // "Washington" is a city, but "Florida" is not the town of that name in Cuba.
 const MIN_POPULATION_TO_OUTRANK_REGION = 250_000;
+const LOCAL_TOWN_RADIUS_METERS = 150_000;
 
 export function toTownLocation({ lat, lon, name, region }: Town): GeocodeResponse {
   return { lat, lon, label: `${name}, ${region.label}` };
@@ -83,10 +85,31 @@ export class TownIndex {
     radiusMeters = Infinity,
     predicate: (town: Town) => boolean = () => true,
   ): Town | undefined {
-    const [index] = around(this.spatialIndex, lon, lat, 1, radiusMeters / 1000, (townIndex) =>
-      predicate(this.towns[townIndex] as Town),
+    const [index] = around(
+      this.spatialIndex,
+      lon,
+      lat,
+      1,
+      radiusMeters / 1000,
+      (candidateIndex) => {
+        const town = this.towns[candidateIndex] as Town;
+        // geokdbush applies the radius only to accepted towns, so rejecting all would scan the world.
+        return getDistanceMeters(town, { lat, lon }) > radiusMeters || predicate(town);
+      },
     );
     return index === undefined ? undefined : this.towns[index];
+  }
+
+  /** The nearest town, on the same side of a border if the ISO 3166 `regionCode` is known. */
+  getLocalTown({ lat, lon, regionCode }: Coordinate & { regionCode?: string | null }): Town {
+    const townInRegion = regionCode
+      ? this.findNearestTown(
+          { lat, lon },
+          LOCAL_TOWN_RADIUS_METERS,
+          ({ region: { code } }) => code.startsWith(regionCode) || regionCode.startsWith(code),
+        )
+      : undefined;
+    return townInRegion ?? (this.findNearestTown({ lat, lon }) as Town);
   }
 
   private isOutrankedByRegion(town: Town, key: string): boolean {
