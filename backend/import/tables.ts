@@ -1,5 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import path from 'node:path';
+import { setTimeout } from 'node:timers/promises';
 
 import { Client } from 'pg';
 
@@ -11,6 +12,9 @@ import { type Dataset, DATASET_FORMAT_VERSION } from '../src/database/dataset';
 
 const LIVE_SCHEMA = 'thereby_map';
 const STAGING_SCHEMA = 'thereby_map_staging';
+const RETIRED_SCHEMA = 'thereby_map_retired';
+// Time for queries that started on the retired tables to finish before those are dropped.
+const QUERY_DRAIN_MS = 1000;
 
 async function runSqlFile(client: Client, name: string): Promise<void> {
   await client.query(await readFile(path.join(__dirname, 'sql', `${name}.sql`), 'utf8'));
@@ -90,9 +94,14 @@ export async function publishTables(client: Client, dataset: Dataset): Promise<v
      SELECT $1::int AS format_version, $2::text AS tile_file_name, $3::bigint AS tile_byte_count`,
     [DATASET_FORMAT_VERSION, dataset.tileFileName, dataset.tileByteCount],
   );
+  // Renaming takes no table lock, so it cannot block or deadlock with a server's queries.
   await client.query(`
     BEGIN;
-    DROP SCHEMA IF EXISTS ${LIVE_SCHEMA} CASCADE;
+    DROP SCHEMA IF EXISTS ${RETIRED_SCHEMA} CASCADE;
+    CREATE SCHEMA IF NOT EXISTS ${LIVE_SCHEMA};
+    ALTER SCHEMA ${LIVE_SCHEMA} RENAME TO ${RETIRED_SCHEMA};
     ALTER SCHEMA ${STAGING_SCHEMA} RENAME TO ${LIVE_SCHEMA};
     COMMIT`);
+  await setTimeout(QUERY_DRAIN_MS);
+  await client.query(`DROP SCHEMA ${RETIRED_SCHEMA} CASCADE`);
 }
