@@ -16,6 +16,14 @@ test('the callout moves below an anchor that is close to the pills', () => {
   expect(positionCallout({ x: 150, y: 130 }, callout, viewport).y).toBe(150);
 });
 
+test('beside a line that rises to the right, the callout is above and to the left', () => {
+  expect(positionCallout({ x: 200, y: 250 }, callout, viewport, -1)).toEqual({ x: 20, y: 182 });
+});
+
+test('with no room to the left of that line, the callout is below and to the right', () => {
+  expect(positionCallout({ x: 50, y: 250 }, callout, viewport, -1)).toEqual({ x: 50, y: 270 });
+});
+
 test('an anchor behind the sheet has no callout', () => {
   expect(positionCallout({ x: 150, y: 400 }, callout, viewport)).toBeNull();
 });

@@ -10,6 +10,7 @@ import {
 } from 'react';
 import { type LayoutChangeEvent, StyleSheet, View } from 'react-native';
 
+import { getLineSlope } from '@/domain/calloutPosition';
 import { getFocus, getScreenDistance, type Insets, toScreenPoint } from '@/domain/mapCamera';
 import type { MapPin, MapViewComponent, MapViewHandle } from '@/services/mapView';
 
@@ -130,6 +131,7 @@ export function InteractiveMap({
         <MapCallout
           anchor={toScreenPoint(marker.coordinate, camera, size)}
           viewport={viewport}
+          lineSlope={getLineSlope(line)}
           title={marker.title}
           detail={marker.detail}
         />

@@ -11,6 +11,7 @@ import { MAX_MAP_TEXT_SCALE } from './FloatingPill';
 interface MapCalloutProps {
   anchor: Point;
   viewport: Viewport;
+  lineSlope: number;
   title: string;
   detail: string;
 }
@@ -19,12 +20,13 @@ interface MapCalloutProps {
 export function MapCallout({
   anchor,
   viewport,
+  lineSlope,
   title,
   detail,
 }: MapCalloutProps): ReactElement | null {
   const styles = useStyles();
   const [size, setSize] = useState<Size>({ width: 0, height: 0 });
-  const position = positionCallout(anchor, size, viewport);
+  const position = positionCallout(anchor, size, viewport, lineSlope);
   if (!position) return null;
   return (
     <View

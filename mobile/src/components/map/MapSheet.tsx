@@ -23,6 +23,8 @@ const GRIP_SIZE = { width: 40, height: 4 };
 
 export interface MapSheetHandle {
   snapTo: (snap: SheetSnap) => void;
+  /** Lowers an expanded sheet, and leaves a collapsed one as it is. */
+  uncoverMap: () => void;
 }
 
 interface MapSheetProps extends PropsWithChildren {
@@ -67,7 +69,14 @@ export function MapSheet({
   const snapHeight = heights[snap];
   const isExpanded = snap === 'expanded';
 
-  useImperativeHandle(ref, () => ({ snapTo: setSnap }), []);
+  useImperativeHandle(
+    ref,
+    () => ({
+      snapTo: setSnap,
+      uncoverMap: () => setSnap((current) => (current === 'expanded' ? 'resting' : current)),
+    }),
+    [],
+  );
   useEffect(() => onHeightChange(snapHeight), [onHeightChange, snapHeight]);
   useEffect(() => {
     if (isDragging) return;
