@@ -1,6 +1,6 @@
 import { type ReactElement, useMemo, useState } from 'react';
 import { type AccessibilityActionEvent, View } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { Gesture, GestureDetector, type PanGesture } from 'react-native-gesture-handler';
 
 import { clamp } from '@/domain/mapCamera';
 import { createStyleHook, radius, sizes } from '@/theme';
@@ -23,6 +23,25 @@ interface SliderProps {
   onChangeEnd: (value: number) => void;
 }
 
+/** Starts on touch, so a tap moves the thumb and a parent's drag does not take over. */
+function createDragGesture(
+  travel: number,
+  onChange: SliderProps['onChange'],
+  onChangeEnd: SliderProps['onChangeEnd'],
+): PanGesture {
+  let value = 0;
+  function followFinger({ x }: { x: number }): void {
+    value = clamp((x - THUMB_SIZE / 2) / travel, 0, 1);
+    onChange(value);
+  }
+  return Gesture.Pan()
+    .runOnJS(true)
+    .minDistance(0)
+    .onBegin(followFinger)
+    .onUpdate(followFinger)
+    .onFinalize(() => onChangeEnd(value));
+}
+
 export function Slider({
   label,
   value,
@@ -34,15 +53,10 @@ export function Slider({
   const [width, setWidth] = useState(0);
   const travel = Math.max(width - THUMB_SIZE, 1);
 
-  const drag = useMemo(() => {
-    const toValue = (x: number): number => clamp((x - THUMB_SIZE / 2) / travel, 0, 1);
-    return Gesture.Pan()
-      .runOnJS(true)
-      .minDistance(0)
-      .onBegin(({ x }) => onChange(toValue(x)))
-      .onUpdate(({ x }) => onChange(toValue(x)))
-      .onFinalize(({ x }) => onChangeEnd(toValue(x)));
-  }, [travel, onChange, onChangeEnd]);
+  const drag = useMemo(
+    () => createDragGesture(travel, onChange, onChangeEnd),
+    [travel, onChange, onChangeEnd],
+  );
 
   function handleAccessibilityAction({ nativeEvent }: AccessibilityActionEvent): void {
     const direction = nativeEvent.actionName === 'increment' ? 1 : -1;

@@ -2,8 +2,8 @@ import { createSelector, createSlice, type PayloadAction } from '@reduxjs/toolki
 import type { Place } from '@thereby/contract';
 
 import {
+  type AddressEntries,
   createEndpoint,
-  type Endpoint,
   getSavedLocation,
   type SavedAddresses,
   toAddressEntries,
@@ -17,15 +17,15 @@ export interface RouteState {
   estimate: RouteEstimate | null;
   /** Counts estimates from every screen, so that only the latest one's reply is kept. */
   requestCount: number;
-  /** Replaces the saved end address the next time that Distance opens. */
-  directionsTarget: Endpoint | null;
+  /** Shown instead of the saved addresses the next time that Distance opens. */
+  prefilledEntries: Partial<AddressEntries>;
 }
 
 const initialState: RouteState = {
   savedAddresses: null,
   estimate: null,
   requestCount: 0,
-  directionsTarget: null,
+  prefilledEntries: {},
 };
 
 export const routeSlice = createSlice({
@@ -49,17 +49,17 @@ export const routeSlice = createSlice({
       state,
       { payload: { name, lat, lon } }: PayloadAction<Pick<Place, 'name' | 'lat' | 'lon'>>,
     ) {
-      state.directionsTarget = createEndpoint(name, { lat, lon });
+      state.prefilledEntries = { end: createEndpoint(name, { lat, lon }) };
     },
-    directionsOpened(state) {
-      state.directionsTarget = null;
+    addressesPrefilled(state, { payload }: PayloadAction<Partial<AddressEntries>>) {
+      state.prefilledEntries = payload;
     },
   },
   selectors: {
     selectSavedAddresses: (state) => state.savedAddresses,
     selectRoute: (state) => state.estimate,
     selectRouteRequestCount: (state) => state.requestCount,
-    selectDirectionsTarget: (state) => state.directionsTarget,
+    selectPrefilledEntries: (state) => state.prefilledEntries,
   },
 });
 
@@ -69,13 +69,13 @@ export const {
   routeEstimated,
   routeRestored,
   directionsRequested,
-  directionsOpened,
+  addressesPrefilled,
 } = routeSlice.actions;
 export const {
   selectSavedAddresses,
   selectRoute,
   selectRouteRequestCount,
-  selectDirectionsTarget,
+  selectPrefilledEntries,
 } = routeSlice.selectors;
 
 export const selectSavedEntries = createSelector([selectSavedAddresses], toAddressEntries);

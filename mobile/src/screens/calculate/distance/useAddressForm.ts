@@ -4,7 +4,7 @@ import { type Resolver, useForm, type UseFormReturn } from 'react-hook-form';
 
 import { type AddressEntries, ENDPOINT_NAMES, validateAddress } from '@/domain/addresses';
 import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
-import { directionsOpened, selectDirectionsTarget, selectSavedEntries } from '@/store/routeSlice';
+import { addressesPrefilled, selectPrefilledEntries, selectSavedEntries } from '@/store/routeSlice';
 
 const resolveAddressErrors: Resolver<AddressEntries> = (entries) => {
   const errors = ENDPOINT_NAMES.map(
@@ -14,21 +14,22 @@ const resolveAddressErrors: Resolver<AddressEntries> = (entries) => {
   return { values: {}, errors: Object.fromEntries(errors) };
 };
 
-/** The two address fields, prefilled from the saved addresses and from "Directions". */
+/** The two address fields, filled from the saved addresses, "Directions" or the map's pins. */
 export function useAddressForm(): UseFormReturn<AddressEntries> {
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
   const savedEntries = useAppSelector(selectSavedEntries);
-  const directionsTarget = useAppSelector(selectDirectionsTarget);
+  const prefilledEntries = useAppSelector(selectPrefilledEntries);
   const initialEntriesRef = useRef(savedEntries);
   const form = useForm<AddressEntries>({
-    defaultValues: { start: savedEntries.start, end: directionsTarget ?? savedEntries.end },
+    defaultValues: { ...savedEntries, ...prefilledEntries },
     resolver: resolveAddressErrors,
   });
   const { reset } = form;
 
+  // A prefill serves one visit.
   useEffect(() => {
-    dispatch(directionsOpened());
+    dispatch(addressesPrefilled({}));
   }, [dispatch]);
 
   // The map can change the route while this screen waits in the other tab.

@@ -1,9 +1,10 @@
 import type { Coordinate } from '@thereby/contract';
-import { type ReactElement, useRef } from 'react';
-import { useWindowDimensions } from 'react-native';
+import { type ReactElement, useCallback, useRef } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { MapSheet, type MapSheetHandle } from '@/components/map/MapSheet';
 import type { Itinerary } from '@/domain/itinerary';
+import { spacing } from '@/theme';
 
 import { ItineraryList } from './ItineraryList';
 import { MarkerActions } from './MarkerActions';
@@ -11,7 +12,7 @@ import { RouteSlider } from './RouteSlider';
 import { RouteTotals } from './RouteTotals';
 
 const MIN_TALL_WINDOW_HEIGHT = 700;
-const RESTING_FRACTIONS = { tall: 0.47, short: 0.42 };
+const RESTING_FRACTIONS = { tall: 0.51, short: 0.42 };
 
 interface ItinerarySheetProps {
   itinerary: Itinerary;
@@ -32,10 +33,13 @@ export function ItinerarySheet({
   const sheetRef = useRef<MapSheetHandle>(null);
   const isTall = useWindowDimensions().height >= MIN_TALL_WINDOW_HEIGHT;
 
-  function showPin(position: number): void {
-    sheetRef.current?.snapTo('resting');
-    onShowPosition(position);
-  }
+  const showPosition = useCallback(
+    (position: number) => {
+      sheetRef.current?.uncoverMap();
+      onShowPosition(position);
+    },
+    [onShowPosition],
+  );
 
   return (
     <MapSheet
@@ -45,18 +49,25 @@ export function ItinerarySheet({
       restingFraction={RESTING_FRACTIONS[isTall ? 'tall' : 'short']}
       fitsContent
       header={
-        <>
+        <View style={styles.header}>
           <RouteTotals itinerary={itinerary} />
-          <RouteSlider itinerary={itinerary} onChangeEnd={onShowPosition} />
-        </>
+          <RouteSlider itinerary={itinerary} onChangeEnd={showPosition} />
+        </View>
       }
     >
       <MarkerActions
         itinerary={itinerary}
-        onShowPosition={onShowPosition}
+        onShowPosition={showPosition}
         onShowNearby={onShowNearby}
       />
-      <ItineraryList itinerary={itinerary} onShowPin={showPin} onEditEndpoints={onEditEndpoints} />
+      <ItineraryList
+        itinerary={itinerary}
+        onShowPin={showPosition}
+        onEditEndpoints={onEditEndpoints}
+      />
     </MapSheet>
   );
 }
+
+// The slider's touch target already leaves a gap beneath its track.
+const styles = StyleSheet.create({ header: { marginBottom: -spacing.sm } });

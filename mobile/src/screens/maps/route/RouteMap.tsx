@@ -31,6 +31,8 @@ interface RouteMapProps {
   entries: AddressEntries;
   itinerary: Itinerary | null;
   onEndpointMove: (name: EndpointName, coordinate: Coordinate) => void;
+  onPress?: () => void;
+  onPanStart?: () => void;
   onLongPress: (coordinate: Coordinate) => void;
 }
 

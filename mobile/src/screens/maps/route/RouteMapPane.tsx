@@ -6,7 +6,9 @@ import { CAMERA_BUTTONS_INSET, CameraButtons } from '@/components/map/CameraButt
 import type { InteractiveMapHandle } from '@/components/map/InteractiveMap';
 import { useMeasuredHeight } from '@/components/map/useMeasuredHeight';
 import { pageStyles } from '@/components/Page';
+import { useAppDispatch } from '@/hooks/useAppStore';
 import { RouteFailureBanner } from '@/screens/RouteFailureBanner';
+import { addressesPrefilled } from '@/store/routeSlice';
 import { spacing } from '@/theme';
 
 import type { MapPaneProps } from '../mapPaneProps';
@@ -21,6 +23,7 @@ import { useRouteCamera } from './useRouteCamera';
 import { useRouteEndpoints } from './useRouteEndpoints';
 
 function RouteMapLayers({ navigation, topInset }: MapPaneProps): ReactElement {
+  const dispatch = useAppDispatch();
   const itinerary = useItinerary();
   const { entries, status, moveEndpoint, swapEndpoints, retry, dismissFailure } =
     useRouteEndpoints();
@@ -30,7 +33,15 @@ function RouteMapLayers({ navigation, topInset }: MapPaneProps): ReactElement {
   const [sheetHeight, setSheetHeight] = useState(0);
   const [droppedCoordinate, setDroppedCoordinate] = useState<Coordinate | null>(null);
   const insets = { top: topInset + pillsHeight, right: CAMERA_BUTTONS_INSET, bottom: sheetHeight };
-  const openDistance = (): void => navigation.navigate('Distance');
+  const rerouteFailure =
+    itinerary && (status === 'offline' || status === 'noRoute') ? status : null;
+  const handleMapTouch = rerouteFailure ? dismissFailure : undefined;
+
+  function openDistance(): void {
+    // Pins that have no route yet are not among the saved addresses.
+    if (!itinerary) dispatch(addressesPrefilled(entries));
+    navigation.navigate('Distance');
+  }
 
   return (
     <View style={styles.pane}>
@@ -40,6 +51,8 @@ function RouteMapLayers({ navigation, topInset }: MapPaneProps): ReactElement {
         entries={entries}
         itinerary={itinerary}
         onEndpointMove={moveEndpoint}
+        onPress={handleMapTouch}
+        onPanStart={handleMapTouch}
         onLongPress={setDroppedCoordinate}
       />
       <View
@@ -52,8 +65,8 @@ function RouteMapLayers({ navigation, topInset }: MapPaneProps): ReactElement {
           onEdit={openDistance}
           onSwap={swapEndpoints}
         />
-        {itinerary && (status === 'offline' || status === 'noRoute') && (
-          <RouteFailureBanner failure={status} onRetry={retry} onDismiss={dismissFailure} />
+        {rerouteFailure && (
+          <RouteFailureBanner failure={rerouteFailure} onRetry={retry} onDismiss={dismissFailure} />
         )}
       </View>
       <CameraButtons

@@ -43,7 +43,12 @@ export function RouteTotals({ itinerary }: { itinerary: Itinerary }): ReactEleme
           />
         )}
       </Row>
-      <AppText variant="hint" color="hint" maxFontSizeMultiplier={MAX_MAP_TEXT_SCALE}>
+      <AppText
+        variant="hint"
+        color="hint"
+        maxFontSizeMultiplier={MAX_MAP_TEXT_SCALE}
+        style={styles.times}
+      >
         {compareDriveTimes(itinerary)}
       </AppText>
       {assumptions !== '' && (
@@ -58,5 +63,6 @@ export function RouteTotals({ itinerary }: { itinerary: Itinerary }): ReactEleme
 const styles = StyleSheet.create({
   distance: { flexGrow: 1 },
   action: { flexShrink: 1, minHeight: sizes.touchTarget },
+  times: { marginTop: -spacing.xs },
   applied: { columnGap: spacing.xs },
 });
