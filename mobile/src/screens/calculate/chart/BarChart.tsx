@@ -2,10 +2,16 @@ import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { ChartBar } from './ChartBar';
-import type { ChartItemsProps } from './chartItem';
+import type { ChartViewProps } from './chartItem';
 import { getBarLabelInterval } from './chartLayout';
 
-export function BarChart({ items, unit, onSelect }: ChartItemsProps): ReactElement {
+export function BarChart({
+  items,
+  unit,
+  selectedRow,
+  closestRow,
+  onSelect,
+}: ChartViewProps): ReactElement {
   const viewport = useWindowDimensions();
   const totalInterval = getBarLabelInterval(
     items.map((item) => item.text.total),
@@ -16,7 +22,7 @@ export function BarChart({ items, unit, onSelect }: ChartItemsProps): ReactEleme
     viewport,
   );
   const longestMin = Math.max(1, ...items.map((item) => item.row.totalMin));
-  const selectedIndex = items.findIndex((item) => item.isSelected);
+  const selectedIndex = items.findIndex((item) => item.row === selectedRow);
   return (
     <View role="radiogroup" aria-label="Total time by speed" style={styles.bars}>
       {items.map((item, index) => (
@@ -24,6 +30,8 @@ export function BarChart({ items, unit, onSelect }: ChartItemsProps): ReactEleme
           key={index}
           item={item}
           unit={unit}
+          isSelected={item.row === selectedRow}
+          isClosest={item.row === closestRow}
           heightFraction={item.row.totalMin / longestMin}
           hasTotalLabel={(index - selectedIndex) % totalInterval === 0}
           hasSpeedLabel={(index - selectedIndex) % speedInterval === 0}

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { type StyleProp, StyleSheet, type TextStyle, View } from 'react-native';
 import Svg, { Rect } from 'react-native-svg';
 
@@ -9,25 +9,24 @@ import { describeDuration } from '@/domain/duration';
 import { formatSpeed } from '@/domain/quantityFormat';
 import { sizes, spacing, useTheme } from '@/theme';
 
-import type { ChartItem, ChartItemsProps } from './chartItem';
+import type { ChartItemProps } from './chartItem';
 import { MAX_BAR_LABEL_SCALE } from './chartLayout';
 
 const MIN_HEIGHT = 2;
 const MAX_HEIGHT = 124;
-/** Reserved, so that the chart keeps its height when the tallest bar loses its label. */
-const LABELS_HEIGHT = 42;
 const CORNER_RADIUS = 6;
 
-interface ChartBarProps extends Omit<ChartItemsProps, 'items'> {
-  item: ChartItem;
+interface ChartBarProps extends ChartItemProps {
   /** Of the tallest bar's height, from 0 to 1. */
   heightFraction: number;
   hasTotalLabel: boolean;
   hasSpeedLabel: boolean;
 }
 
-export function ChartBar({
-  item: { row, text, isBase, isSelected, isClosest },
+export const ChartBar = memo(function ChartBar({
+  item: { row, text, isBase },
+  isSelected,
+  isClosest,
   unit,
   heightFraction,
   hasTotalLabel,
@@ -57,7 +56,7 @@ export function ChartBar({
     >
       {isClosest && <Icon name="flag" size={sizes.smallIcon} />}
       {isBase && renderLabel('Plan', { color: colors.action })}
-      {hasTotalLabel && renderLabel(text.total)}
+      {renderLabel(text.total, !hasTotalLabel && styles.hidden)}
       <View style={styles.bar}>
         {/* The rectangle overflows the canvas, so that only its top corners are round. */}
         <Svg width="100%" height={height}>
@@ -72,17 +71,11 @@ export function ChartBar({
       {renderLabel(text.speed, !hasSpeedLabel && styles.hidden)}
     </Touchable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   // Nine bars cannot each be 44 wide; the table's rows are the full-size targets.
-  column: {
-    flex: 1,
-    minWidth: 0,
-    minHeight: MAX_HEIGHT + LABELS_HEIGHT,
-    justifyContent: 'flex-end',
-    gap: spacing.xs / 2,
-  },
+  column: { flex: 1, minWidth: 0, justifyContent: 'flex-end', gap: spacing.xs / 2 },
   bar: { alignSelf: 'stretch', marginHorizontal: spacing.xs / 2, pointerEvents: 'none' },
   // A label may be wider than its bar.
   label: { alignSelf: 'stretch', marginHorizontal: -spacing.xl, pointerEvents: 'none' },

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useMemo } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Table } from 'react-native-table-component';
 
@@ -7,7 +7,7 @@ import { Card } from '@/components/Card';
 import { SPEED_LABELS } from '@/domain/units';
 import { spacing } from '@/theme';
 
-import type { ChartItemsProps } from './chartItem';
+import type { ChartViewProps } from './chartItem';
 import { getTableLayout, TABLE_ROW_PADDING } from './chartLayout';
 import { ChartTableRow } from './ChartTableRow';
 import { TableCells } from './TableCells';
@@ -20,11 +20,21 @@ function renderHeading(heading: string): ReactElement {
   );
 }
 
-export function ChartTable({ items, unit, onSelect }: ChartItemsProps): ReactElement {
+export function ChartTable({
+  items,
+  unit,
+  selectedRow,
+  closestRow,
+  onSelect,
+}: ChartViewProps): ReactElement {
   const viewport = useWindowDimensions();
-  const layout = getTableLayout(
-    items.map((item) => item.text),
-    viewport,
+  const layout = useMemo(
+    () =>
+      getTableLayout(
+        items.map((item) => item.text),
+        viewport,
+      ),
+    [items, viewport],
   );
   return (
     <Card role="radiogroup" aria-label="Arrival by speed" style={styles.card}>
@@ -41,7 +51,15 @@ export function ChartTable({ items, unit, onSelect }: ChartItemsProps): ReactEle
       </View>
       <Table>
         {items.map((item, index) => (
-          <ChartTableRow key={index} item={item} unit={unit} layout={layout} onSelect={onSelect} />
+          <ChartTableRow
+            key={index}
+            item={item}
+            unit={unit}
+            isSelected={item.row === selectedRow}
+            isClosest={item.row === closestRow}
+            layout={layout}
+            onSelect={onSelect}
+          />
         ))}
       </Table>
     </Card>

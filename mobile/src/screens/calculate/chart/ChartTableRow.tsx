@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
@@ -8,22 +8,21 @@ import { Touchable } from '@/components/Touchable';
 import type { ArrivalText } from '@/domain/chartText';
 import { describeDuration } from '@/domain/duration';
 import { formatSpeed } from '@/domain/quantityFormat';
-import type { DistanceUnit } from '@/domain/units';
 import { type ColorName, createStyleHook, sizes, spacing } from '@/theme';
 
-import type { ChartItem, ChartItemsProps } from './chartItem';
+import type { ChartItemProps } from './chartItem';
 import { TABLE_ROW_PADDING, type TableLayout } from './chartLayout';
 import { TableCells } from './TableCells';
 
-interface ChartTableRowProps extends Omit<ChartItemsProps, 'items'> {
-  item: ChartItem;
+interface ChartTableRowProps extends ChartItemProps {
   layout: TableLayout;
 }
 
-function getAccessibleName(
-  { row, text, isBase, isClosest }: ChartItem,
-  unit: DistanceUnit,
-): string {
+function getAccessibleName({
+  item: { row, text, isBase },
+  unit,
+  isClosest,
+}: ChartItemProps): string {
   const difference = `${describeDuration(row.deltaMin)} ${row.deltaMin < 0 ? 'earlier' : 'later'}`;
   return [
     formatSpeed(row.speed, unit),
@@ -59,13 +58,14 @@ function renderArrival({ time, date }: ArrivalText, textAlign: 'left' | 'right')
   );
 }
 
-export function ChartTableRow({ item, unit, layout, onSelect }: ChartTableRowProps): ReactElement {
+export const ChartTableRow = memo(function ChartTableRow(props: ChartTableRowProps): ReactElement {
   const styles = useStyles();
-  const { row, text, isBase, isSelected, isClosest } = item;
+  const { item, layout, isSelected, isClosest, onSelect } = props;
+  const { row, text, isBase } = item;
   return (
     <Touchable
       role="radio"
-      aria-label={getAccessibleName(item, unit)}
+      aria-label={getAccessibleName(props)}
       aria-checked={isSelected}
       onPress={() => onSelect(row.speed)}
       style={[styles.row, isSelected && styles.selected]}
@@ -98,7 +98,7 @@ export function ChartTableRow({ item, unit, layout, onSelect }: ChartTableRowPro
       )}
     </Touchable>
   );
-}
+});
 
 const useStyles = createStyleHook(({ colors }) => ({
   row: {

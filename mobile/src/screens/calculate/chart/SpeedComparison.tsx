@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useMemo, useState } from 'react';
 
 import { AppText } from '@/components/AppText';
 import { useLocale } from '@/components/localeContext';
@@ -25,13 +25,23 @@ export function SpeedComparison({ trip }: { trip: CalculatedTrip }): ReactElemen
     result.chartRows.find((row) => row.speed === tappedSpeed) ??
     actualSpeed?.closestRow ??
     result.chartRows.find((row) => isBaseRow(row, input));
-  const items = result.chartRows.map((row) => ({
-    row,
-    text: formatChartRow(row, locale),
-    isBase: isBaseRow(row, input),
-    isSelected: row === selectedRow,
-    isClosest: row === actualSpeed?.closestRow,
-  }));
+  // Memoized, so that a selection re-renders only the two bars and rows that it changes.
+  const items = useMemo(
+    () =>
+      result.chartRows.map((row) => ({
+        row,
+        text: formatChartRow(row, locale),
+        isBase: isBaseRow(row, input),
+      })),
+    [input, result, locale],
+  );
+  const viewProps = {
+    items,
+    unit: input.distanceUnit,
+    selectedRow,
+    closestRow: actualSpeed?.closestRow,
+    onSelect: setTappedSpeed,
+  };
 
   function changeArrival(changedArrival: ActualArrival | null): void {
     setArrival(changedArrival);
@@ -41,12 +51,12 @@ export function SpeedComparison({ trip }: { trip: CalculatedTrip }): ReactElemen
   return (
     <>
       <BarChartCard input={input}>
-        <BarChart items={items} unit={input.distanceUnit} onSelect={setTappedSpeed} />
+        <BarChart {...viewProps} />
         <AppText variant="hint" color="label" aria-live="polite">
           {selectedRow && describeChartRow(selectedRow, input)}
         </AppText>
       </BarChartCard>
-      <ChartTable items={items} unit={input.distanceUnit} onSelect={setTappedSpeed} />
+      <ChartTable {...viewProps} />
       {arrival ? (
         <ActualArrivalCard
           trip={trip}

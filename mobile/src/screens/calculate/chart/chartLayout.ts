@@ -18,7 +18,7 @@ export const TABLE_ROW_PADDING = spacing.md;
 type Viewport = Pick<ScaledSize, 'width' | 'fontScale'>;
 
 export interface TableLayout {
-  /** The relative widths of the speed, total, start, destination and difference columns. */
+  /** The relative widths of the cells on a row's first line. */
   columnWidths: number[];
   /** The columns do not fit side by side, so the arrivals take a second line. */
   isStacked: boolean;
@@ -42,18 +42,18 @@ export function getTableLayout(rows: ChartRowText[], viewport: Viewport): TableL
   const hintSize = typography.hint.fontSize * viewport.fontScale;
   const estimateColumn = (column: 'speed' | 'total' | 'difference'): number =>
     estimateWidthEm(rows.map((row) => row[column])) * valueSize;
-  const textWidths = [
-    Math.max(estimateColumn('speed'), WIDEST_SPEED_HEADING_EM * hintSize),
-    estimateColumn('total'),
-    WIDEST_DATE_EM * hintSize,
-    WIDEST_DATE_EM * hintSize,
-    estimateColumn('difference'),
-  ];
+  const speed = Math.max(estimateColumn('speed'), WIDEST_SPEED_HEADING_EM * hintSize);
+  const total = estimateColumn('total');
+  const arrival = WIDEST_DATE_EM * hintSize;
+  const difference = estimateColumn('difference');
+
+  const textWidths = [speed, total, arrival, arrival, difference];
   const usedWidth = textWidths.reduce((sum, width) => sum + width, 2 * TABLE_ROW_PADDING);
   const gap = (getCardWidth(viewport) - usedWidth) / (textWidths.length - 1);
+  if (gap < spacing.xs) return { columnWidths: [speed, total, difference], isStacked: true };
   return {
     columnWidths: textWidths.map((width, index) => (index === 0 ? width : gap + width)),
-    isStacked: gap < spacing.xs,
+    isStacked: false,
   };
 }
 

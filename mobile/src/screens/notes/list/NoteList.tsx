@@ -13,6 +13,8 @@ import { useNoteListRef } from './useNoteListRef';
 
 /** In screen heights: the visible one and two either side. */
 const RENDER_WINDOW_SIZE = 5;
+/** Enough cards to fill a phone's screen. */
+const INITIAL_CARD_COUNT = 6;
 
 interface NoteListProps {
   notes: Note[];
@@ -37,6 +39,7 @@ export function NoteList({ notes, header, emptyState }: NoteListProps): ReactEle
         renderItem={({ item }) => (
           <NoteCard note={item} onOpen={openNote} onDelete={setNoteToDelete} />
         )}
+        initialNumToRender={INITIAL_CARD_COUNT}
         windowSize={RENDER_WINDOW_SIZE}
         contentContainerStyle={pageStyles.content}
         ListHeaderComponent={header}
