@@ -1,9 +1,5 @@
-import { StackActions, usePreventRemove } from '@react-navigation/native';
+import { StackActions, useNavigation, usePreventRemove, useRoute } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
-
-import type { TabStackScreenProps } from '@/screens/tabParamList';
-
-import type { NotesParamList } from '../paramList';
 
 interface CloseGuard {
   /** The user tried to leave with unsaved changes. */
@@ -14,10 +10,9 @@ interface CloseGuard {
 }
 
 /** Intercepts Back, the swipe gesture and a press on the active tab while there are changes. */
-export function useCloseGuard(
-  { navigation, route }: TabStackScreenProps<NotesParamList, 'NoteEditor'>,
-  hasUnsavedChanges: boolean,
-): CloseGuard {
+export function useCloseGuard(hasUnsavedChanges: boolean): CloseGuard {
+  const navigation = useNavigation();
+  const route = useRoute();
   const [status, setStatus] = useState<'editing' | 'confirming' | 'closing'>('editing');
 
   usePreventRemove(hasUnsavedChanges && status !== 'closing', () => setStatus('confirming'));

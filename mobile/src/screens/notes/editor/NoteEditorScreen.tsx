@@ -26,10 +26,7 @@ export function NoteEditorScreen({
 }: TabStackScreenProps<NotesParamList, 'NoteEditor'>): ReactElement {
   const { draft, isNew, hasUnsavedChanges, isSaving, saveError, editDraft, saveDraft } =
     useNoteDraft(route.params);
-  const { isConfirming, cancelClose, closeEditor } = useCloseGuard(
-    { navigation, route },
-    hasUnsavedChanges,
-  );
+  const { isConfirming, cancelClose, closeEditor } = useCloseGuard(hasUnsavedChanges);
   const [isDeleting, setIsDeleting] = useState(false);
   return (
     <Page
