@@ -5,21 +5,16 @@ import { ListGroup } from '@/components/ListGroup';
 import { ListRow } from '@/components/ListRow';
 import { Page } from '@/components/Page';
 import { SignFigure } from '@/components/SignFigure';
-import { useAppDispatch } from '@/hooks/useAppStore';
+import { useWebPageOpener } from '@/hooks/useWebPageOpener';
 import { useServices } from '@/services/services';
-import { toastShown } from '@/store/toastSlice';
 
 import { CREDITS } from './credits';
 import type { MoreScreenProps } from './screenProps';
 import { SectionHeading } from './SectionHeading';
 
 export function AboutScreen({ navigation }: MoreScreenProps<'About'>): ReactElement {
-  const dispatch = useAppDispatch();
-  const { appInfo, links } = useServices();
-
-  function openPage(url: string): void {
-    links.openWebPage(url).catch(() => dispatch(toastShown('Couldn’t open that page. Try again.')));
-  }
+  const { appInfo } = useServices();
+  const openPage = useWebPageOpener();
 
   return (
     <Page title="About" onBack={() => navigation.goBack()}>

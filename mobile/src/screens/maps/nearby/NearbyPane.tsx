@@ -1,6 +1,6 @@
 import type { Category, Coordinate, Place } from '@thereby/contract';
 import { type ReactElement, useEffect, useEffectEvent, useRef, useState } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { CAMERA_BUTTONS_INSET, CameraButtons } from '@/components/map/CameraButtons';
@@ -20,8 +20,8 @@ import { useSearchOrigin } from './useSearchOrigin';
 
 /** Shows roughly the search radius across a phone. */
 const SEARCH_AREA_ZOOM = 12;
-/** Framing all twenty places would pile their pins up. */
-const FRAMED_PLACE_COUNT = 5;
+/** Only the nearest places are framed, since all twenty would pile their pins up. */
+const MAP_HEIGHT_PER_FRAMED_PLACE = 70;
 const NO_PLACES: Place[] = [];
 
 interface NearbyPaneProps extends MapPaneProps {
@@ -40,6 +40,9 @@ export function NearbyPane({ navigation, topInset, routePoint }: NearbyPaneProps
     left: CAMERA_BUTTONS_INSET,
     right: CAMERA_BUTTONS_INSET,
   };
+
+  const uncoveredHeight = useWindowDimensions().height - insets.top - insets.bottom;
+  const framedPlaceCount = Math.max(Math.floor(uncoveredHeight / MAP_HEIGHT_PER_FRAMED_PLACE), 2);
 
   const originState = useSearchOrigin(routePoint);
   const { origin } = originState;
@@ -62,7 +65,7 @@ export function NearbyPane({ navigation, topInset, routePoint }: NearbyPaneProps
   }, [center]);
 
   const handlePlacesChange = useEffectEvent(() => {
-    if (!pannedFocus && !mapRef.current?.isPanning()) frameNearestPlaces(FRAMED_PLACE_COUNT);
+    if (!pannedFocus && !mapRef.current?.isPanning()) frameNearestPlaces(framedPlaceCount);
   });
   useEffect(() => handlePlacesChange(), [places]);
 
@@ -80,8 +83,7 @@ export function NearbyPane({ navigation, topInset, routePoint }: NearbyPaneProps
   }
 
   function openListedPlace(place: Place): void {
-    const rank = places.indexOf(place) + 1;
-    if (rank > FRAMED_PLACE_COUNT && !pannedFocus) frameNearestPlaces(rank);
+    mapRef.current?.revealCoordinate(place);
     openPlace(place.id);
   }
 

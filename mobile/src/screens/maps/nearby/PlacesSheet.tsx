@@ -20,8 +20,9 @@ import { MapDataCredit } from '../MapDataCredit';
 import { PlaceRow } from './PlaceRow';
 import type { SearchOrigin } from './useSearchOrigin';
 
-/** Tall enough to show Retry without scrolling, on a small phone too. */
-const FAILURE_SHEET_HEIGHT = 380;
+const LIST_RESTING_FRACTION = 0.4;
+/** On a small phone the sheet rises to show a whole message, and Retry, without scrolling. */
+const MIN_STATUS_HEIGHTS = { idle: 260, loading: 0, loaded: 280, failed: 380 };
 
 interface PlacesSheetProps {
   origin: SearchOrigin | null;
@@ -49,7 +50,7 @@ export function PlacesSheet({
   const sheetRef = useRef<MapSheetHandle>(null);
   const scrollRef = useRef<ScrollView>(null);
   const places = lookup.value ?? [];
-  const hasFailed = lookup.status === 'failed';
+  const minHeight = places.length > 0 ? 0 : MIN_STATUS_HEIGHTS[lookup.status];
   const orderNote =
     places.length > 1 && places.length < MAX_NEARBY_RESULTS ? ' · nearest first' : '';
   const radiusText = formatPlaceDistance(MAX_NEARBY_RADIUS_METERS, unit, 0);
@@ -65,7 +66,7 @@ export function PlacesSheet({
       scrollRef={scrollRef}
       contentName="list of places"
       topInset={topInset}
-      restingFraction={hasFailed ? FAILURE_SHEET_HEIGHT / windowHeight : undefined}
+      restingFraction={Math.max(minHeight / windowHeight, LIST_RESTING_FRACTION)}
       onHeightChange={onHeightChange}
       header={
         <>
@@ -130,7 +131,7 @@ function PlacesStatus({
         <StatusView
           icon="search"
           title="Where should we look?"
-          message="Search a town or address above, or move the map."
+          message="Search a town or address above."
         />
       );
     case 'loading':
@@ -149,7 +150,7 @@ function PlacesStatus({
         <StatusView
           icon="trail-sign-outline"
           title="Nothing nearby in this category"
-          message="Try another category, or move the map and search there."
+          message="Try another category or area."
         />
       );
   }

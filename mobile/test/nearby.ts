@@ -1,0 +1,22 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
+import { pressLabel, renderApp } from './renderApp';
+
+/** Mounts the app on Nearby with its map laid out, and returns the services. */
+export async function renderNearby(serviceOverrides = {}) {
+  const services = await renderApp(serviceOverrides);
+  await pressLabel('Maps');
+  await pressLabel('Nearby');
+  const layout = { width: 390, height: 780 };
+  await act(async () =>
+    fireEvent(screen.getByTestId('map'), 'layout', { nativeEvent: { layout } }),
+  );
+  return services;
+}
+
+/** Holds back the next result of `mock`, and returns the function that delivers it. */
+export function deferNextCall(mock) {
+  let resolveCall;
+  mock.mockReturnValueOnce(new Promise((resolve) => (resolveCall = resolve)));
+  return (value) => act(async () => resolveCall(value));
+}
