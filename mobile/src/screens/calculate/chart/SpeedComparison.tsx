@@ -1,4 +1,4 @@
-import { type ReactElement, useMemo, useState } from 'react';
+import { type ReactElement, useDeferredValue, useMemo, useState } from 'react';
 
 import { AppText } from '@/components/AppText';
 import { useLocale } from '@/components/localeContext';
@@ -13,7 +13,9 @@ import { BarChartCard } from './BarChartCard';
 import { ChartTable } from './ChartTable';
 
 /** The bars, the table and "Arrived?", which share one selected speed. */
-export function SpeedComparison({ trip }: { trip: CalculatedTrip }): ReactElement {
+export function SpeedComparison(props: { trip: CalculatedTrip }): ReactElement {
+  // Deferred, so that the increment field shows a keystroke before all nine rows re-render.
+  const trip = useDeferredValue(props.trip);
   const locale = useLocale();
   const [tappedSpeed, setTappedSpeed] = useState<number | null>(null);
   const [arrival, setArrival] = useState<ActualArrival | null>(null);

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { Row as TableRow } from 'react-native-table-component';
+import { StyleSheet } from 'react-native';
+import { Cell, TableWrapper } from 'react-native-table-component';
 
 import type { ChartRowText } from '@/domain/chartText';
 
@@ -10,13 +10,20 @@ interface TableCellsProps extends Record<keyof ChartRowText, ReactElement> {
   layout: TableLayout;
 }
 
-/** The first cell of a line is aligned to the left, and the others to the right. */
-function alignCells(cells: ReactElement[]): ReactElement[] {
-  return cells.map((cell, index) => (
-    <View key={index} style={index > 0 && styles.rightAligned}>
-      {cell}
-    </View>
-  ));
+/** Without `widths`, the cells are equally wide. */
+function renderLine(cells: ReactElement[], widths: number[] = []): ReactElement {
+  return (
+    <TableWrapper style={styles.line}>
+      {cells.map((cell, index) => (
+        <Cell
+          key={index}
+          data={cell}
+          flex={widths[index] ?? 1}
+          style={index > 0 ? styles.rightAligned : undefined}
+        />
+      ))}
+    </TableWrapper>
+  );
 }
 
 /** The five cells of the headings or of one speed, on one line or two. */
@@ -28,20 +35,18 @@ export function TableCells({
   destination,
   difference,
 }: TableCellsProps): ReactElement {
-  if (layout.isStacked) {
-    return (
-      <>
-        <TableRow data={alignCells([speed, total, difference])} />
-        <TableRow data={alignCells([start, destination])} />
-      </>
-    );
+  if (!layout.isStacked) {
+    return renderLine([speed, total, start, destination, difference], layout.columnWidths);
   }
   return (
-    <TableRow
-      data={alignCells([speed, total, start, destination, difference])}
-      flexArr={layout.columnWidths}
-    />
+    <>
+      {renderLine([speed, total, difference], layout.columnWidths)}
+      {renderLine([start, destination])}
+    </>
   );
 }
 
-const styles = StyleSheet.create({ rightAligned: { alignItems: 'flex-end' } });
+const styles = StyleSheet.create({
+  line: { flexDirection: 'row' },
+  rightAligned: { alignItems: 'flex-end' },
+});
