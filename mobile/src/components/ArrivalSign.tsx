@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 
 import { formatDateTime } from '@/domain/clockFormat';
 import type { DeviceLocale } from '@/domain/locale';
@@ -25,18 +26,23 @@ export function ArrivalSign({
   const styles = useStyles();
   const isLarge = size === 'large';
   const headingVariant = isLarge ? 'heading' : 'label';
+  const route = input.draft?.route;
   const startArrival = formatDateTime(result.arriveStart, locale);
   return (
     <GuideSign size={size}>
       <Row style={styles.heading}>
-        <AppText
-          variant={headingVariant}
-          color="onSign"
-          numberOfLines={2}
-          style={styles.destination}
-        >
-          {input.draft?.route?.end.label ?? 'Your destination'}
-        </AppText>
+        <View style={styles.destination}>
+          <AppText variant={headingVariant} color="onSign" numberOfLines={2}>
+            {route?.end.label ?? 'Your destination'}
+          </AppText>
+          {route && (
+            <AppText
+              variant="hint"
+              color="onSign"
+              numberOfLines={2}
+            >{`from ${route.start.label}`}</AppText>
+          )}
+        </View>
         <AppText variant={headingVariant} color="onSign">
           {formatDistance(input.distance, input.distanceUnit)}
         </AppText>
