@@ -98,9 +98,23 @@ function getSegment(
   };
 }
 
+/** A binary search, since it runs on every frame of a slide. */
+function findSegmentIndex(line: RouteLine, position: number): number {
+  let lowIndex = 0;
+  let highIndex = line.length - 1;
+  while (highIndex - lowIndex > 1) {
+    const middleIndex = Math.floor((lowIndex + highIndex) / 2);
+    if ((line[middleIndex]?.position ?? 1) < position) lowIndex = middleIndex;
+    else highIndex = middleIndex;
+  }
+  return lowIndex;
+}
+
 export function getCoordinateAt(line: RouteLine, position: number): Coordinate {
-  const endIndex = line.findIndex((vertex, index) => index > 0 && vertex.position >= position);
-  const { start, positionSpan, origin, vector } = getSegment(line, endIndex - 1);
+  const { start, positionSpan, origin, vector } = getSegment(
+    line,
+    findSegmentIndex(line, position),
+  );
   const fraction = positionSpan === 0 ? 0 : (position - start.position) / positionSpan;
   return fromWorldPoint({ x: origin.x + vector.x * fraction, y: origin.y + vector.y * fraction });
 }

@@ -14,7 +14,7 @@ import { editStops } from '@/store/routeThunks';
 import { toastShown } from '@/store/toastSlice';
 import { createStyleHook, radius, sizes, spacing } from '@/theme';
 
-import { useMarker } from './markerContext';
+import { useMarkerControls } from './markerContext';
 import { MoveStopPopup } from './MoveStopPopup';
 import { RevisedArrivalPopup } from './RevisedArrivalPopup';
 
@@ -50,18 +50,18 @@ export function MarkerActions({
 }: MarkerActionsProps): ReactElement {
   const styles = useStyles();
   const dispatch = useAppDispatch();
-  const { position } = useMarker();
+  const { getPosition } = useMarkerControls();
   const [openPopup, setOpenPopup] = useState<'moveStop' | 'revisedArrival' | null>(null);
   const stopCount = itinerary.stops.length;
   const closePopup = (): void => setOpenPopup(null);
 
   function addStopHere(): void {
     if (stopCount === MAX_STOP_COUNT) dispatch(toastShown(STOP_LIMIT_MESSAGE));
-    else dispatch(editStops((plan) => addStop(plan, position)));
+    else dispatch(editStops((plan) => addStop(plan, getPosition())));
   }
 
   function moveStopHere(stopIndex: number): void {
-    dispatch(editStops((plan) => moveStop(plan, stopIndex, position)));
+    dispatch(editStops((plan) => moveStop(plan, stopIndex, getPosition())));
     closePopup();
   }
 
@@ -79,7 +79,7 @@ export function MarkerActions({
         <ActionTile
           icon="search-outline"
           label="Nearby here"
-          onPress={() => onShowNearby(getCoordinateAt(itinerary.route.polyline, position))}
+          onPress={() => onShowNearby(getCoordinateAt(itinerary.route.polyline, getPosition()))}
         />
         <ActionTile
           icon="time-outline"

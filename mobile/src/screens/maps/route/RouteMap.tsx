@@ -14,7 +14,7 @@ import type { MapPin } from '@/services/mapView';
 import { useServices } from '@/services/services';
 import { editStops } from '@/store/routeThunks';
 
-import { useMarker, useSetMarkerPosition } from './markerContext';
+import { useMarker, useMarkerControls } from './markerContext';
 
 const ENDPOINT_PINS = {
   start: { position: 0, accessibilityLabel: 'Start pin' },
@@ -67,7 +67,7 @@ export function RouteMap({
   const locale = useLocale();
   const { MapView } = useServices();
   const { position } = useMarker();
-  const setMarkerPosition = useSetMarkerPosition();
+  const setMarkerPosition = useMarkerControls().setPosition;
   const line = itinerary?.route.polyline;
   const pins = useMemo(
     () => [...(itinerary ? createStopPins(itinerary) : []), ...createEndpointPins(entries)],

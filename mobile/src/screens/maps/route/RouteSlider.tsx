@@ -5,7 +5,7 @@ import { Slider } from '@/components/Slider';
 import type { Itinerary } from '@/domain/itinerary';
 import { describePosition } from '@/domain/routeText';
 
-import { useMarker, useSetMarkerPosition } from './markerContext';
+import { useMarker, useMarkerControls } from './markerContext';
 
 interface RouteSliderProps {
   itinerary: Itinerary;
@@ -14,7 +14,7 @@ interface RouteSliderProps {
 
 export function RouteSlider({ itinerary, onChangeEnd }: RouteSliderProps): ReactElement {
   const { position } = useMarker();
-  const setMarkerPosition = useSetMarkerPosition();
+  const setMarkerPosition = useMarkerControls().setPosition;
   const { title, detail } = describePosition(itinerary, position, useLocale());
   return (
     <Slider

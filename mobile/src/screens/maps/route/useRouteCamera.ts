@@ -4,7 +4,7 @@ import type { InteractiveMapHandle } from '@/components/map/InteractiveMap';
 import { type AddressEntries, ENDPOINT_NAMES } from '@/domain/addresses';
 import { getCoordinateAt, type RouteLine } from '@/domain/routeGeometry';
 
-import { useSetMarkerPosition } from './markerContext';
+import { useMarkerControls } from './markerContext';
 
 interface RouteCamera {
   fitRoute: () => void;
@@ -18,7 +18,7 @@ export function useRouteCamera(
   entries: AddressEntries,
   line: RouteLine | undefined,
 ): RouteCamera {
-  const setMarkerPosition = useSetMarkerPosition();
+  const setMarkerPosition = useMarkerControls().setPosition;
 
   function fitRoute(): void {
     const pinCoordinates = ENDPOINT_NAMES.flatMap(
