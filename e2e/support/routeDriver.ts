@@ -60,8 +60,8 @@ export function createRouteDriver(page, app) {
       await page.mouse.up();
     },
 
-    async dropPin({ x, y }, buttonName) {
-      await page.mouse.move(x, y);
+    async dropPin(position, buttonName) {
+      await page.getByRole('group', { name: 'Map', exact: true }).hover({ position });
       await page.mouse.down();
       await expect(app.getButton(buttonName)).toBeVisible();
       await page.mouse.up();
