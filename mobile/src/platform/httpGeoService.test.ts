@@ -1,5 +1,5 @@
 import NetInfo from '@react-native-community/netinfo';
-import { TOWNS } from '@test/localGeoService';
+import { DINER_BUSINESS, TOWNS } from '@test/localGeoService';
 
 import { createHttpGeoService } from './httpGeoService';
 
@@ -42,6 +42,15 @@ test.each([
   await geo[method](...args);
 
   expect(fetchMock.mock.lastCall[0]).toBe(`https://api.example.com${expectedPath}`);
+});
+
+test('a business keeps only the photos on the backend’s origin', async () => {
+  const photos = ['https://api.example.com/1.jpg', 'https://api.example.com.example.net/2.jpg'];
+  mockResponse(200, { ...DINER_BUSINESS, photos });
+
+  const business = await geo.findBusiness({ name: 'Diner', ...ORIGIN });
+
+  expect(business.photos).toEqual(['https://api.example.com/1.jpg']);
 });
 
 test('a repeated call is sent again', async () => {

@@ -83,7 +83,16 @@ export function createHttpGeoService(baseUrl: string): GeoService {
       };
       return (await sendRequest('/nearby', query, nearbyResponseSchema, signal)) ?? [];
     },
-    findBusiness: ({ name, lat, lon }, signal) =>
-      sendRequest('/business', { name, lat, lon }, businessInfoSchema, signal),
+    async findBusiness({ name, lat, lon }, signal) {
+      const business = await sendRequest(
+        '/business',
+        { name, lat, lon },
+        businessInfoSchema,
+        signal,
+      );
+      // Loading a photo from another host would tell that host what the user is looking at.
+      const isOnBackend = (url: string): boolean => url.startsWith(`${new URL(baseUrl).origin}/`);
+      return business && { ...business, photos: business.photos.filter(isOnBackend) };
+    },
   };
 }
