@@ -29,6 +29,8 @@ export function LeafletMapView(props: MapViewProps): ReactElement {
         minZoom: MIN_ZOOM,
         maxZoom: MAX_ZOOM,
         zoomSnap: 0,
+        // Leaflet throws if the map is removed during this animation. `flyTo` still animates.
+        zoomAnimation: false,
         zoomControl: false,
         attributionControl: false,
         trackResize: false,

@@ -35,5 +35,5 @@ export function OpeningHoursCard({ openingHours }: { openingHours: string }): Re
 const styles = StyleSheet.create({
   heading: { columnGap: spacing.md },
   row: { alignItems: 'flex-start' },
-  hours: { textAlign: 'right' },
+  hours: { flexGrow: 1, textAlign: 'right' },
 });
