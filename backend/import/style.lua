@@ -227,7 +227,7 @@ function osm2pgsql.process_relation(object)
   elseif tags.name then
     boundaries:insert({
       id = id,
-      name = tags.name:gsub('^Greater ', ''),
+      name = tags.name,
       admin_level = tags.admin_level,
       region_code = tags['ISO3166-2'] or tags['ISO3166-1'],
       geom = object:as_multipolygon(),

@@ -25,6 +25,14 @@ export async function buildTiles(
   });
 
   await runStage('Building the routing tiles', async () => {
+    const roadCount = await runTool('osmium', [
+      'tags-count',
+      '--object-type=way',
+      extractPath,
+      'highway',
+    ]);
+    if (!roadCount) throw new Error('The extracts contain no road');
+
     await mkdir(graphDirectory);
     // The `valhalla` wrapper exits with 0 when its child is killed, so the tools run directly.
     const binaryDirectory = await runTool('valhalla', ['print_bin_path']);
@@ -36,8 +44,6 @@ export async function buildTiles(
   // Valhalla maps a tar file into memory, so all routing threads share one copy of the tiles.
   return runStage('Archiving the routing tiles', async () => {
     const levelNames = (await readdir(graphDirectory)).filter((name) => /^\d$/.test(name));
-    if (levelNames.length === 0) throw new Error('The extracts contain no drivable road');
-
     const archivePath = path.join(workDirectory, 'tiles.tar');
     await runTool('tar', [
       '--format=ustar',

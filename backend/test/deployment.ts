@@ -7,6 +7,8 @@ import path from 'node:path';
 
 import { Client } from 'pg';
 
+import { scripts } from '../package.json';
+
 const BACKEND_DIRECTORY = path.join(__dirname, '..');
 
 if (!process.env.DATABASE_URL) {
@@ -20,11 +22,11 @@ async function runSql(url, sql, values) {
 }
 
 /** A child process whose stdout and stderr are collected in `output`. */
-class NodeProcess {
+class Subprocess {
   output = '';
 
-  constructor(args, variables) {
-    this.child = spawn(process.execPath, args, {
+  constructor([command, ...args], variables) {
+    this.child = spawn(command, args, {
       cwd: BACKEND_DIRECTORY,
       env: { ...process.env, ...variables },
     });
@@ -77,7 +79,7 @@ export class Deployment {
   }
 
   async destroy() {
-    await Promise.all(this.processes.map((nodeProcess) => nodeProcess.stop()));
+    await Promise.all(this.processes.map((subprocess) => subprocess.stop()));
     await this.runAdminSql(`DROP DATABASE ${this.databaseName} WITH (FORCE)`);
     rmSync(this.directory, { recursive: true });
   }
@@ -91,14 +93,14 @@ export class Deployment {
   }
 
   spawnImport(extractPaths, variables) {
-    return this.spawnNode(
-      ['--require', '@swc-node/register', 'import/main.ts', ...extractPaths],
+    return this.spawnSubprocess(
+      [process.execPath, '--require', '@swc-node/register', 'import/main.ts', ...extractPaths],
       variables,
     );
   }
 
   spawnServer(variables) {
-    return this.spawnNode(['dist/src/main.js'], variables);
+    return this.spawnSubprocess(['sh', '-c', scripts.start], variables);
   }
 
   async importExtracts(extractPaths) {
@@ -112,9 +114,9 @@ export class Deployment {
     return Object.assign(server, { url: `http://127.0.0.1:${port}` });
   }
 
-  spawnNode(args, variables) {
-    const nodeProcess = new NodeProcess(args, { ...this.variables, ...variables });
-    this.processes.push(nodeProcess);
-    return nodeProcess;
+  spawnSubprocess(args, variables) {
+    const subprocess = new Subprocess(args, { ...this.variables, ...variables });
+    this.processes.push(subprocess);
+    return subprocess;
   }
 }

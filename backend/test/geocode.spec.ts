@@ -18,6 +18,7 @@ it.each([
   ['a postcode before its town', '6199 Müllerswil', '6199, Müllerswil, Switzerland'],
   ['a position', '38.7,-101.1', '38.70000, -101.10000'],
   ['a street in a town', 'main st birchmoor', 'Main Street, Birchmoor, KS'],
+  ['a street in a boundary with a title', 'Main St, Dunmarsh', 'Main Street, Dunmarsh, KS'],
   ['a street in a state', 'Mill Rd, KS', 'Mill Road, Birchmoor, KS'],
   ['a unique street', 'Mill Road', 'Mill Road, Birchmoor, KS'],
   ['the street of an unknown number', '999 Main St, Birchmoor', 'Main Street, Birchmoor, KS'],
@@ -66,6 +67,10 @@ it.each(['89-12 West 4th Street', '8912 w 4 st alderwick', '89 12 Fourth St W, A
     expect(await geocode(q)).toMatchObject({ lat: 38.703, lon: -101.0902 });
   },
 );
+
+it('finds a street without the direction of either half', async () => {
+  expect((await geocode('Orchard Ave, Alderwick')).label).toMatch(/^(North|South) Orchard Avenue/);
+});
 
 it('finds an address at the center of its building outline', async () => {
   expect(await geocode('250 Orchard Ave, Alderwick')).toMatchObject({

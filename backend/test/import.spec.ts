@@ -41,7 +41,7 @@ describe('a failed import', () => {
 
   it('leaves the previous data when a late stage fails', async () => {
     expect(await deployment.spawnImport([writeMap('roadless')]).completion).toEqual(
-      toFailure('Building the routing tiles'),
+      toFailure('contain no road'),
     );
     await expectOriginalMapAfterRestart();
   });

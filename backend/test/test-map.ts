@@ -37,6 +37,8 @@ const TOWNS = [
   node(38.71, -101.1, { place: 'neighbourhood', name: 'Quillside' }),
   node(38.7, -101.06, { place: 'village', name: 'Birchmoor' }),
   boundary(38.7, -101.06, 0.02, { admin_level: '8', name: 'Birchmoor' }),
+  node(38.7, -101.0, { place: 'village', name: 'Dunmarsh' }),
+  boundary(38.7, -101.02, 0.01, { admin_level: '8', name: 'Town of Dunmarsh' }),
   node(38.7, -100.9, { place: 'village', name: 'Cedarholt' }),
   // On the Nebraska side of a made-up border, although the nearest GeoNames town is in Kansas.
   node(39.85, -101.05, { place: 'hamlet', name: 'Alderwick' }),

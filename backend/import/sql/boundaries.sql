@@ -29,7 +29,10 @@ LANGUAGE sql STABLE AS $$
     round(ST_X(location)::numeric, 6)::float8,
     min(name) FILTER (WHERE admin_level = 8),
     min(id) FILTER (WHERE admin_level = 8),
-    coalesce(array_agg(town_key) FILTER (WHERE town_key IS NOT NULL), '{}'),
+    -- People leave out the title in "Greater London" or "City of Albany".
+    array_remove('{}' || array_agg(town_key) || array_agg(
+      regexp_replace(town_key, '^(greater|(city|town|village) of|stadt|\w*gemeinde) | city$', '')
+    ), NULL),
     -- A state's code sorts after its country's.
     max(region_code) FILTER (WHERE admin_level <= 4)
   FROM boundary_pieces

@@ -4,7 +4,7 @@ const UNIT_PATTERN =
   /(\b(apt|apartment|suite|ste|unit)\b\.?\s*#?|#)\s*([a-z]?\d+[a-z]?|[a-z])\b-?/gi;
 
 /** "W 4th Ave" has the direction "w", the base "4" and the type "ave". */
-interface StreetName {
+export interface StreetName {
   baseKey: string;
   direction?: string;
   type?: string;

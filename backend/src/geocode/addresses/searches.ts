@@ -1,6 +1,6 @@
 import sortBy from 'lodash/sortBy';
 
-import { parseStreetName } from './address-keys';
+import { parseStreetName, type StreetName } from './address-keys';
 import type { Entry, EntryKind, EntryLookup } from './geocode.repository';
 import type { Subject } from './interpretations';
 import type { Scope } from './scopes';
@@ -55,10 +55,14 @@ export function listSearches(subject: Subject, scope: Scope, postcodeKey?: strin
   }));
 }
 
+function parseEntryName({ nameKey }: Entry): StreetName {
+  return parseStreetName(nameKey.split(' '));
+}
+
 function isPartialMatch({ lookup: { kind }, subject, scope }: Search, entry: Entry): boolean {
   // A house number or a town must corroborate the name, or any word would match some street.
   const isCorroborated = kind === 'address' || (kind === 'street' && scope.radiusMeters < Infinity);
-  const mappedName = parseStreetName(entry.nameKey.split(' '));
+  const mappedName = parseEntryName(entry);
   const { type = mappedName.type, direction = mappedName.direction } = parseStreetName(
     subject.nameTokens,
   );
@@ -78,7 +82,11 @@ export function listMatches(search: Search, entries: Entry[]): Match[] {
 
 function areConflicting({ search, entry, isPartial }: Match, other: Match): boolean {
   if (other.search !== search || other.isPartial !== isPartial) return false;
-  if (other.entry.nameKey !== entry.nameKey) return true;
+  if (other.entry.nameKey !== entry.nameKey) {
+    // East and West Main Street are one street, but each has its own house numbers.
+    const types = [entry, other.entry].flatMap((candidate) => parseEntryName(candidate).type ?? []);
+    return search.lookup.kind !== 'street' || new Set(types).size > 1;
+  }
   return (
     search.scope.radiusMeters === Infinity &&
     (other.entry.municipality !== entry.municipality ||

@@ -30,6 +30,7 @@ it.each([
   ['ZUERICH CH', 'Zürich, Switzerland'],
   ['München, Deutschland', 'Munich, Germany'],
   ['Frankfurt', 'Frankfurt am Main, Germany'],
+  ['Victoria', 'Victoria, BC'],
   ['lodz', 'Łódź, Poland'],
   ['Luxembourg', 'Luxembourg, Luxembourg'],
 ])('matches "%s" to %s first', (text, expectedLabel) => {

@@ -20,6 +20,8 @@ export interface Town extends Coordinate {
 // "Washington" is a city, but "Florida" is not the town of that name in Cuba.
 const MIN_POPULATION_TO_OUTRANK_REGION = 250_000;
 const LOCAL_TOWN_RADIUS_METERS = 150_000;
+// A nearest-town search measures every town in each leaf that it visits.
+const SPATIAL_INDEX_LEAF_SIZE = 8;
 
 export function toTownLocation({ lat, lon, name, region }: Town): GeocodeResponse {
   return { lat, lon, label: `${name}, ${region.label}` };
@@ -36,7 +38,7 @@ function toTown({ name, population, country, adminCode, loc }: (typeof cities)[n
 export class TownIndex {
   readonly towns: readonly Town[] = cities.map(toTown);
   private readonly townsByKey = new Map<string, Town[]>();
-  private readonly spatialIndex = new KDBush(this.towns.length);
+  private readonly spatialIndex = new KDBush(this.towns.length, SPATIAL_INDEX_LEAF_SIZE);
   private readonly regionKeys: Set<string>;
 
   constructor() {

@@ -1,5 +1,6 @@
 // GeoNames' list holds one name a town: the English one for some, the local one for others.
 const OTHER_NAMES: Record<string, string[]> = {
+  'Acapulco de Juárez': ['Acapulco'],
   Antwerpen: ['Antwerp'],
   Belgrade: ['Beograd'],
   Brussels: ['Bruxelles', 'Brussel'],
@@ -10,8 +11,9 @@ const OTHER_NAMES: Record<string, string[]> = {
   Genoa: ['Genova'],
   Göteborg: ['Gothenburg'],
   Köln: ['Cologne'],
-  Lisbon: ['Lisboa'],
   'Las Vegas': ['Vegas'],
+  'León de los Aldama': ['León'],
+  Lisbon: ['Lisboa'],
   'Los Angeles': ['LA'],
   'Mexico City': ['Ciudad de México', 'CDMX'],
   Milan: ['Milano'],
@@ -24,10 +26,12 @@ const OTHER_NAMES: Record<string, string[]> = {
   Rome: ['Roma'],
   'Salt Lake City': ['Salt Lake', 'SLC'],
   'San Francisco': ['SF'],
+  'Santiago de Querétaro': ['Querétaro'],
   Sevilla: ['Seville'],
   'The Bronx': ['Bronx'],
   'The Hague': ['Den Haag'],
   Turin: ['Torino'],
+  'Victoria de Durango': ['Durango'],
   Vienna: ['Wien'],
   Warsaw: ['Warszawa'],
   Washington: ['DC'],
@@ -37,9 +41,9 @@ const DISPLAY_NAMES: Record<string, string> = {
   'Washington, D.C.': 'Washington',
 };
 
-// Only cities go by other names: Vienna, Virginia is not Wien, nor is Havre de Grace Havre.
+// Only cities go by other names: Vienna, Virginia is not Wien.
 const MIN_CITY_POPULATION = 90_000;
-const NAME_QUALIFIER_PATTERN = / (am |an der |im |upon |de |\().*/;
+const NAME_QUALIFIER_PATTERN = / (am |an der |im |upon |\().*/;
 
 /** The names that people call a GeoNames town by, its display name first. */
 export function getTownNames(geoName: string, population: number): [string, ...string[]] {
