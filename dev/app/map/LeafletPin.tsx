@@ -43,7 +43,8 @@ export function LeafletPin({
   });
 
   useLayoutEffect(() => {
-    const iconUrl = Asset.fromModule(PIN_IMAGES[imageName] ?? '').uri;
+    // A web bundle names the 1x file, which does not exist.
+    const iconUrl = Asset.fromModule(PIN_IMAGES[imageName] ?? '').uri.replace(/\.png$/, '@3x.png');
     marker.setIcon(icon({ iconUrl, iconSize: [imageSize, imageSize] }));
   }, [marker, imageName, imageSize]);
 
