@@ -13,10 +13,3 @@ export async function renderNearby(serviceOverrides = {}) {
   );
   return services;
 }
-
-/** Holds back the next result of `mock`, and returns the function that delivers it. */
-export function deferNextCall(mock) {
-  let resolveCall;
-  mock.mockReturnValueOnce(new Promise((resolve) => (resolveCall = resolve)));
-  return (value) => act(async () => resolveCall(value));
-}

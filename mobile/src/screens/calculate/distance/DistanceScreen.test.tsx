@@ -1,3 +1,4 @@
+import { deferNextCall } from '@test/deferNextCall';
 import { TOWNS } from '@test/localGeoService';
 import { enterText, pressLabel, renderApp } from '@test/renderApp';
 import { act, screen } from '@testing-library/react-native';
@@ -15,13 +16,6 @@ async function estimateDistance(start = 'denver', end = 'las vegas') {
   await enterText('Start address', start);
   await enterText('End address', end);
   await pressLabel('Estimate');
-}
-
-/** Makes the next call of `mock` wait, and returns the function that resolves it. */
-function deferNextCall(mock) {
-  let resolveCall;
-  mock.mockReturnValueOnce(new Promise((resolve) => (resolveCall = resolve)));
-  return (value) => act(async () => resolveCall(value));
 }
 
 beforeEach(() => jest.useFakeTimers());

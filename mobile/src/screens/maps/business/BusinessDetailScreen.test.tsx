@@ -1,5 +1,6 @@
+import { deferNextCall } from '@test/deferNextCall';
 import { createLocalGeoService, DINER_BUSINESS, PLACES } from '@test/localGeoService';
-import { deferNextCall, renderNearby } from '@test/nearby';
+import { renderNearby } from '@test/nearby';
 import { enterText, pressLabel } from '@test/renderApp';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 

@@ -1,6 +1,7 @@
+import { deferNextCall } from '@test/deferNextCall';
 import { createLocalGeoService, PLACES, TOWNS } from '@test/localGeoService';
 import { createMemoryStorage } from '@test/memoryStorage';
-import { deferNextCall, renderNearby } from '@test/nearby';
+import { renderNearby } from '@test/nearby';
 import { enterText, pressLabel, renderApp } from '@test/renderApp';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { AppState } from 'react-native';

@@ -64,7 +64,7 @@ export function ItineraryRow({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', marginRight: -spacing.md },
-  content: { flex: 1, flexDirection: 'row', gap: spacing.md },
+  content: { flex: 1, flexDirection: 'row', gap: spacing.md, paddingVertical: spacing.xs },
   place: {
     flex: 1,
     flexDirection: 'row',
@@ -73,6 +73,6 @@ const styles = StyleSheet.create({
     columnGap: spacing.sm,
   },
   title: { flexShrink: 1 },
-  time: { alignItems: 'flex-end' },
-  caption: { marginTop: -spacing.xs },
+  time: { maxWidth: '40%', alignItems: 'flex-end' },
+  caption: { marginTop: -spacing.xs, textAlign: 'right' },
 });

@@ -12,7 +12,7 @@ import { RouteSlider } from './RouteSlider';
 import { RouteTotals } from './RouteTotals';
 
 const MIN_TALL_WINDOW_HEIGHT = 700;
-const RESTING_FRACTIONS = { tall: 0.51, short: 0.42 };
+const RESTING_FRACTIONS = { tall: 0.5, short: 0.42 };
 
 interface ItinerarySheetProps {
   itinerary: Itinerary;

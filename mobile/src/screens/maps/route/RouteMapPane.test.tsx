@@ -1,3 +1,4 @@
+import { deferNextCall } from '@test/deferNextCall';
 import { ROUTE_TOTALS, TOWNS } from '@test/localGeoService';
 import { createMemoryStorage } from '@test/memoryStorage';
 import { enterText, pressLabel, renderApp } from '@test/renderApp';
@@ -71,14 +72,11 @@ test('the map catches up with the Calculator when it is shown again', async () =
 
 test('a slow reply for one pin position never replaces the route to a later one', async () => {
   const { geo } = await openSavedRoute();
-  let resolveSlowRoute;
-  geo.findRoute.mockReturnValueOnce(new Promise((resolve) => (resolveSlowRoute = resolve)));
+  const resolveSlowRoute = deferNextCall(geo.findRoute);
   await act(async () => getMapProps().onPinDragEnd('end', { lat: 40, lon: -105 }));
   await act(async () => getMapProps().onPinDragEnd('end', { lat: 33, lon: -112 }));
 
-  await act(async () =>
-    resolveSlowRoute({ ...ROUTE_TOTALS, polyline: [TOWNS.chicago, TOWNS.denver] }),
-  );
+  await resolveSlowRoute({ ...ROUTE_TOTALS, polyline: [TOWNS.chicago, TOWNS.denver] });
 
   expect(getMapProps().line.at(-1)).toMatchObject({ lat: 33, lon: -112 });
 });

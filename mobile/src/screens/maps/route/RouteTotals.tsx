@@ -6,6 +6,7 @@ import { Button } from '@/components/Button';
 import { Icon } from '@/components/Icon';
 import { MAX_MAP_TEXT_SCALE } from '@/components/map/FloatingPill';
 import { Row } from '@/components/Row';
+import { useIsCompact } from '@/components/useIsCompact';
 import type { Itinerary } from '@/domain/itinerary';
 import { compareDriveTimes, describeAssumptions, formatMeters } from '@/domain/routeText';
 import { useAppDispatch } from '@/hooks/useAppStore';
@@ -14,6 +15,7 @@ import { sizes, spacing } from '@/theme';
 
 export function RouteTotals({ itinerary }: { itinerary: Itinerary }): ReactElement {
   const dispatch = useAppDispatch();
+  const isCompact = useIsCompact();
   const { tripRoute, input, isApplied } = itinerary;
   const assumptions = describeAssumptions(itinerary);
   return (
@@ -21,7 +23,7 @@ export function RouteTotals({ itinerary }: { itinerary: Itinerary }): ReactEleme
       <Row>
         <AppText
           role="heading"
-          variant="title"
+          variant={isCompact ? 'value' : 'title'}
           maxFontSizeMultiplier={MAX_MAP_TEXT_SCALE}
           style={styles.distance}
         >
@@ -47,7 +49,7 @@ export function RouteTotals({ itinerary }: { itinerary: Itinerary }): ReactEleme
         variant="hint"
         color="hint"
         maxFontSizeMultiplier={MAX_MAP_TEXT_SCALE}
-        style={styles.times}
+        style={!isCompact && styles.times}
       >
         {compareDriveTimes(itinerary)}
       </AppText>
@@ -61,7 +63,7 @@ export function RouteTotals({ itinerary }: { itinerary: Itinerary }): ReactEleme
 }
 
 const styles = StyleSheet.create({
-  distance: { flexGrow: 1 },
+  distance: { flexGrow: 1, flexShrink: 0 },
   action: { flexShrink: 1, minHeight: sizes.touchTarget },
   times: { marginTop: -spacing.xs },
   applied: { columnGap: spacing.xs },
