@@ -6,7 +6,7 @@ import { createRangeError, createRequiredError, type FieldError } from './fieldR
 export const ADDRESS_NOT_FOUND_MESSAGE = 'Address not found';
 export const MY_LOCATION_LABEL = 'My location';
 export const DROPPED_PIN_LABEL = 'Dropped pin';
-const EARLIER_LOCATION_LABEL = 'Earlier location';
+export const EARLIER_LOCATION_LABEL = 'Earlier location';
 
 const LOCATION_DESCRIPTIONS = new Map([
   [MY_LOCATION_LABEL, 'Your phone’s position'],

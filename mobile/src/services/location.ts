@@ -1,5 +1,10 @@
 import type { Coordinate } from '@thereby/contract';
 
+import { MS_PER_MINUTE } from '@/domain/duration';
+
+/** An older fix is no longer presented as the current position of a moving car. */
+export const MAX_POSITION_AGE_MS = 5 * MS_PER_MINUTE;
+
 /** `disabled`: location is switched off on the device. `unavailable`: no fix arrived in time. */
 export type LocationFailure = 'denied' | 'disabled' | 'unavailable';
 

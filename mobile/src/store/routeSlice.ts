@@ -8,8 +8,12 @@ import {
   type SavedAddresses,
   toAddressEntries,
   toSavedAddresses,
+  toSavedLabel,
 } from '@/domain/addresses';
 import type { RouteEstimate } from '@/domain/route';
+import { MAX_POSITION_AGE_MS } from '@/services/location';
+
+import { deviceRead } from './deviceSlice';
 
 export interface RouteState {
   savedAddresses: SavedAddresses | null;
@@ -54,6 +58,16 @@ export const routeSlice = createSlice({
     addressesPrefilled(state, { payload }: PayloadAction<Partial<AddressEntries>>) {
       state.prefilledEntries = payload;
     },
+  },
+  extraReducers(builder) {
+    // The route can stay in memory for days, long after "My location" was true.
+    builder.addCase(deviceRead, ({ estimate }, { payload: { now } }) => {
+      if (!estimate || now - Date.parse(estimate.fetchedAt) <= MAX_POSITION_AGE_MS) return;
+      for (const endpoint of Object.values(estimate.endpoints)) {
+        endpoint.text = toSavedLabel(endpoint.text);
+        endpoint.location.label = toSavedLabel(endpoint.location.label);
+      }
+    });
   },
   selectors: {
     selectSavedAddresses: (state) => state.savedAddresses,

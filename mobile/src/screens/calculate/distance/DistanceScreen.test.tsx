@@ -157,6 +157,24 @@ describe('Use my location', () => {
     expect(screen.getByLabelText('Start address')).toHaveDisplayValue('Earlier location');
   });
 
+  test('a fix left in the field for ten minutes is renamed', async () => {
+    await openDistance();
+    await pressLabel('Use my location');
+
+    await act(() => jest.advanceTimersByTimeAsync(10 * 60_000));
+
+    expect(screen.getByLabelText('Start address')).toHaveDisplayValue('Earlier location');
+  });
+
+  test('a route’s start is renamed ten minutes after its fix', async () => {
+    await openDistance();
+    await estimateFromLocation();
+
+    await act(() => jest.advanceTimersByTimeAsync(10 * 60_000));
+
+    expect(screen.getByText('From Earlier location')).toBeVisible();
+  });
+
   test('a slow fix does not replace an address typed meanwhile', async () => {
     const { location } = await openDistance();
     const resolveFix = deferNextCall(location.getCurrentLocation);

@@ -4,21 +4,20 @@ import {
   ADDRESS_NOT_FOUND_MESSAGE,
   type AddressEntries,
   type AddressEntry,
-  createEndpoint,
   type EndpointName,
   hasSameCoordinates,
-  MY_LOCATION_LABEL,
   toEndpoints,
 } from '@/domain/addresses';
 import type { RouteEstimate } from '@/domain/route';
 import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
-import { type LocationFix, useLocationFix } from '@/hooks/useLocationFix';
+import type { LocationFix } from '@/hooks/useLocationFix';
 import { type RouteRequestStatus, useRouteRequest } from '@/hooks/useRouteRequest';
 import { useServices } from '@/services/services';
 import { selectRoute } from '@/store/routeSlice';
 import { estimateRoute } from '@/store/routeThunks';
 
 import { useAddressForm } from './useAddressForm';
+import { useMyLocation } from './useMyLocation';
 
 interface DistanceEstimate {
   entries: AddressEntries;
@@ -46,9 +45,7 @@ export function useDistanceEstimate(): DistanceEstimate {
     setValue(name, entry);
   }
 
-  const locationFix = useLocationFix((coordinate) =>
-    replaceEntry('start', createEndpoint(MY_LOCATION_LABEL, coordinate)),
-  );
+  const locationFix = useMyLocation({ start, end }, replaceEntry);
 
   async function geocodeEntry(
     name: EndpointName,

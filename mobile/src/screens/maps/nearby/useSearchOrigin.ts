@@ -3,16 +3,13 @@ import type { Coordinate, GeocodeResponse } from '@thereby/contract';
 import { use, useEffect, useEffectEvent, useState } from 'react';
 
 import { MapVisibilityContext } from '@/components/map/InteractiveMap';
-import { MS_PER_MINUTE } from '@/domain/duration';
 import { useAppSelector } from '@/hooks/useAppStore';
 import { type LocationFix, useLocationFix } from '@/hooks/useLocationFix';
 import { type Lookup, type LookupRequest, useLookup } from '@/hooks/useLookup';
+import { MAX_POSITION_AGE_MS } from '@/services/location';
 import { useServices } from '@/services/services';
 import { selectNow } from '@/store/deviceSlice';
 import { selectSavedStart } from '@/store/routeSlice';
-
-/** A car at highway speed has left the search radius well before this. */
-const MAX_POSITION_AGE_MS = 5 * MS_PER_MINUTE;
 
 /** The centre of the nearby search. */
 export interface SearchOrigin {
