@@ -22,13 +22,20 @@ it.each([
   ['a street in a state', 'Mill Rd, KS', 'Mill Road, Birchmoor, KS'],
   ['a unique street', 'Mill Road', 'Mill Road, Birchmoor, KS'],
   ['the street of an unknown number', '999 Main St, Birchmoor', 'Main Street, Birchmoor, KS'],
-  ['one of several listed numbers', '16 Main St, Alderwick', '16 Main Street, Alderwick, KS'],
+  ['a listed number without its unit', '16 Main St, Alderwick', '16 Main Street, Alderwick, KS'],
   ['an address with no boundary or city', '12 Main St, Cedarholt', '12 Main Street, Cedarholt, KS'],
   [
     'an address in a neighborhood',
     '250 N Orchard Ave, Quillside',
     '250 North Orchard Avenue, Alderwick, KS',
   ],
+  [
+    'a number that could be a postcode',
+    'Main St 1200 Alderwick',
+    '1200 Main Street, Alderwick, KS',
+  ],
+  ['a street in the largest town of a name', '4th St, Alderwick', 'West 4th Street, Alderwick, KS'],
+  ['a street in a smaller town by its state', '4th St, Alderwick, NE', '4th Street, Alderwick, NE'],
   ['a unique place', 'windmill museum', 'Windmill Museum, Alderwick, KS'],
   ['a place in a town', 'Corner Market, Birchmoor', 'Corner Market, Birchmoor, KS'],
 ])('finds %s', async (_description, q, expectedLabel) => {

@@ -55,6 +55,7 @@ const STREETS = [
   road('South Orchard Avenue', [38.7, -101.1], [38.685, -101.1]),
   road('West 4th Street', [38.7, -101.09], [38.705, -101.09]),
   road('Mill Road', [38.7, -101.06], [38.71, -101.06]),
+  road('4th Street', [39.85, -101.05], [39.853, -101.05]),
   road('Bärenstrasse', [47.0, 8.0], [47.0, 8.006]),
 ];
 
@@ -62,11 +63,12 @@ const ADDRESSES = [
   node(38.7002, -101.095, address('12', 'Main Street', '67801')),
   node(38.7002, -101.065, address('12', 'Main Street', '67802')),
   node(38.7002, -100.905, address('12', 'Main Street')),
-  node(38.7002, -101.094, address('14;16', 'Main Street', '67801')),
+  node(38.7002, -101.094, address('14;#2 16', 'Main Street', '67801')),
   outline(38.711, -101.1005, 0.0001, {
     building: 'house',
     ...address('250', 'North Orchard Avenue'),
   }),
+  node(38.7002, -101.085, address('1200', 'Main Street')),
   node(38.705, -101.1005, address('7', 'North Orchard Avenue')),
   node(38.695, -101.1005, address('7', 'South Orchard Avenue')),
   node(38.703, -101.0902, address('89-12', 'W 4th St')),

@@ -37,5 +37,7 @@ WHERE NOT EXISTS (SELECT FROM duplicates WHERE duplicates.rank = place.rank)
 ORDER BY geom;
 
 CREATE INDEX ON places USING gist (category, geog) WHERE category IS NOT NULL;
-CREATE INDEX ON places USING gist (geog);
+-- For /business. Given a GiST index on geog alone, the planner would use it for /nearby too, and
+-- scan every category.
+CREATE INDEX ON places (lat, lon);
 ANALYZE places;

@@ -3,6 +3,7 @@ import type { BusinessInfo } from '@thereby/contract';
 import type { BusinessDirectory, BusinessQuery } from './business-directory';
 import { fillReviewUrlTemplate, toWebUrl } from './business-links';
 import { formatPostalAddress, type PostalAddress } from '../common/address-format';
+import { getBoundingBox } from '../common/geometry';
 import { toSearchKey } from '../common/search-key';
 import type { Database } from '../database/database';
 import type { TownIndex } from '../geocode/towns/town-index';
@@ -31,7 +32,8 @@ const BUSINESS_SQL = `
     photo_urls AS "photoUrls", review_url AS "reviewUrl"
   FROM thereby_map.places
   LEFT JOIN public.business_reviews ON place_id = id
-  WHERE ST_DWithin(geog, ST_Point($2, $1)::geography, ${MATCH_RADIUS_METERS}, false)
+  WHERE lat BETWEEN $4 AND $5 AND lon BETWEEN $6 AND $7
+    AND ST_DWithin(geog, ST_Point($2, $1)::geography, ${MATCH_RADIUS_METERS}, false)
     AND (name_key = $3 OR ($3 <> '' AND string_to_array(name_key, ' ') @> string_to_array($3, ' ')))
   ORDER BY
     CASE WHEN name_key = $3 THEN 0 WHEN category IN ('restaurant', 'meal_takeaway') THEN 2 ELSE 1 END,
@@ -46,11 +48,9 @@ export class PostgisBusinessDirectory implements BusinessDirectory {
   ) {}
 
   async findBusiness({ name, lat, lon }: BusinessQuery): Promise<BusinessInfo | undefined> {
-    const [row] = await this.database.queryRows<BusinessRow>(BUSINESS_SQL, [
-      lat,
-      lon,
-      toSearchKey(name),
-    ]);
+    const { south, north, west, east } = getBoundingBox({ lat, lon }, MATCH_RADIUS_METERS);
+    const values = [lat, lon, toSearchKey(name), south, north, west, east];
+    const [row] = await this.database.queryRows<BusinessRow>(BUSINESS_SQL, values);
     if (!row) return undefined;
 
     const website = toWebUrl(row.website);

@@ -1,6 +1,7 @@
 import type { GeocodeResponse } from '@thereby/contract';
 import groupBy from 'lodash/groupBy';
 
+import { removeUnit } from './address-keys';
 import type { GeocodeRepository, Locality } from './geocode.repository';
 import {
   type Interpretation,
@@ -11,7 +12,7 @@ import {
 import {
   createPostcodeScope,
   createRegionScope,
-  createTownScope,
+  createTownScopes,
   type Scope,
   WORLD_SCOPE,
 } from './scopes';
@@ -29,6 +30,10 @@ const MAX_POSTCODE_TO_TOWN_METERS = 30_000;
 interface ResolvedInterpretation extends Interpretation {
   towns: Town[];
   postcode?: Locality;
+}
+
+function isNearPostcode(town: Town, postcode: Locality): boolean {
+  return getDistanceMeters(town, postcode) <= MAX_POSTCODE_TO_TOWN_METERS;
 }
 
 /** Searches in two stages, each on its own index: the town or postcode, then what is in it. */
@@ -56,18 +61,12 @@ export class PostgisGeocoder implements Geocoder {
         .concat(postcodeKey ?? []),
     );
     const localities = await this.repository.findLocalities([...new Set(keys)]);
-    const mappedTowns = localities.flatMap(({ name, postcode, ...locality }): Town[] =>
-      name && !postcode
-        ? [
-            {
-              ...locality,
-              name,
-              keys: [locality.key],
-              region: this.townIndex.getLocalTown(locality).region,
-            },
-          ]
-        : [],
-    );
+    const mappedTowns = localities.flatMap((locality): Town[] => {
+      const { name, key, postcode } = locality;
+      if (!name || postcode) return [];
+      const { region } = this.townIndex.getLocalTown(locality);
+      return [{ ...locality, name, keys: [key], region }];
+    });
 
     return interpretations.map((interpretation) => {
       const { areaTokens, postcodeKey } = interpretation;
@@ -86,7 +85,7 @@ export class PostgisGeocoder implements Geocoder {
     return (
       areaTokens.length === 0 ||
       isInRegion(this.townIndex.getLocalTown(postcode), areaTokens.join(' ')) ||
-      towns.some((town) => getDistanceMeters(town, postcode) <= MAX_POSTCODE_TO_TOWN_METERS)
+      towns.some((town) => isNearPostcode(town, postcode))
     );
   }
 
@@ -130,8 +129,10 @@ export class PostgisGeocoder implements Geocoder {
     postcodeKey,
   }: ResolvedInterpretation): Scope[] {
     const areaKey = areaTokens.join(' ');
-    const townScopes = towns.map((town) => createTownScope(town, this.townIndex));
-    // "New York" is a town as well as a state, so a region does not rule out the town scopes.
+    const townScopes = createTownScopes(
+      towns.filter((town) => !postcode || isNearPostcode(town, postcode)),
+      this.townIndex,
+    );
     if (areaKey && !this.townIndex.isRegionKey(areaKey)) return townScopes;
     if (postcodeKey) return postcode ? [...townScopes, createPostcodeScope(postcode)] : townScopes;
     return [...townScopes, areaKey ? createRegionScope(areaKey, this.townIndex) : WORLD_SCOPE];
@@ -143,7 +144,8 @@ export class PostgisGeocoder implements Geocoder {
     const townName = isMappedInTown(entry, town)
       ? town.name
       : (entry.municipality ?? entry.city ?? town.name);
-    const streetLine = formatStreetLine(entry.name, entry.houseNumber, town.region);
+    const houseNumber = entry.houseNumber && removeUnit(entry.houseNumber).trim();
+    const streetLine = formatStreetLine(entry.name, houseNumber, town.region);
     return {
       lat: entry.lat,
       lon: entry.lon,

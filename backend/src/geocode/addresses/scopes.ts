@@ -15,16 +15,20 @@ export interface Scope {
   /** Infinite when the query names neither a town nor a postcode. */
   radiusMeters: number;
   town?: Town;
+  /** A match in a scope of lower rank wins, however exact the others are. */
+  rank: number;
   filterEntries(entries: Entry[]): Entry[];
 }
 
-export function createTownScope(town: Town, townIndex: TownIndex): Scope {
-  return {
+/** `towns` share a name, best first. GeoNames and the extract often both have the same one. */
+export function createTownScopes(towns: Town[], townIndex: TownIndex): Scope[] {
+  return towns.map((town) => ({
     town,
+    rank: towns.findIndex((other) => getDistanceMeters(town, other) <= RURAL_RADIUS_METERS),
     center: town,
     radiusMeters: RURAL_RADIUS_METERS + 2 * estimateTownRadiusMeters(town),
     filterEntries: (entries) => filterEntriesInTown(entries, town, townIndex),
-  };
+  }));
 }
 
 export function createPostcodeScope(postcode: Locality): Scope {
@@ -35,6 +39,7 @@ export function createPostcodeScope(postcode: Locality): Scope {
     return getDistanceMeters(entry, postcode) <= POSTCODE_RADIUS_METERS;
   };
   return {
+    rank: 0,
     center: postcode,
     radiusMeters: RURAL_RADIUS_METERS,
     filterEntries: (entries) => entries.filter(isInPostcode),
@@ -42,6 +47,7 @@ export function createPostcodeScope(postcode: Locality): Scope {
 }
 
 export const WORLD_SCOPE: Scope = {
+  rank: 0,
   center: { lat: 0, lon: 0 },
   radiusMeters: Infinity,
   filterEntries: (entries) => entries,
@@ -50,6 +56,8 @@ export const WORLD_SCOPE: Scope = {
 export function createRegionScope(regionKey: string, townIndex: TownIndex): Scope {
   return {
     ...WORLD_SCOPE,
+    // "New York" is the city before it is the state.
+    rank: 1,
     // A truncated list cannot show that a name is unique in the region.
     filterEntries: (entries) =>
       entries.length < MAX_ENTRIES_PER_LOOKUP

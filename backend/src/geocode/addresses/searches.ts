@@ -97,8 +97,11 @@ function areConflicting({ search, entry, isPartial }: Match, other: Match): bool
 /** Returns nothing when the best match has an equally good rival somewhere else. */
 export function selectBestMatch(matches: Match[]): Match | undefined {
   const [bestMatch] = sortBy(matches, [
+    ({ search }) => search.scope.rank,
     ({ isPartial }) => isPartial,
-    ({ search, entry }) => search.subject.houseNumberKey !== undefined && !entry.houseNumber,
+    // An address, then a name alone, then the street of an unknown house number.
+    ({ entry }) => entry.houseNumber === null,
+    ({ search }) => search.subject.houseNumberKey !== undefined,
     ({ search, entry }) => entry.postcodeKey !== search.postcodeKey,
     ({ entry }) => entry.lookupIndex,
     ({ search: { scope }, entry }) => scope.town && !isMappedInTown(entry, scope.town),
