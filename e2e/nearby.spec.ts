@@ -61,6 +61,7 @@ test.describe('with location allowed', () => {
     await nearby.openWithPlaces();
     await expectCentered({ app, nearby }, 'Your location');
     await expect(nearby.pins).toHaveCount((await nearby.rows.count()) + 1);
+    await expect(nearby.pins.last()).not.toHaveJSProperty('naturalWidth', 0);
   });
 
   test('each of the twelve chips searches its category within 5 km', async ({ page, nearby }) => {

@@ -1,5 +1,5 @@
 import type { Category, Coordinate, Place } from '@thereby/contract';
-import { type ReactElement, useEffect, useEffectEvent, useRef, useState } from 'react';
+import { type ReactElement, useCallback, useEffect, useEffectEvent, useRef, useState } from 'react';
 import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Button } from '@/components/Button';
@@ -75,16 +75,20 @@ export function NearbyPane({ navigation, topInset, routePoint }: NearbyPaneProps
     setPan(null);
   }
 
-  function openPlace(placeId: string): void {
-    const place = places.find(({ id }) => id === placeId);
-    if (!place || !origin) return;
-    setSelectedPlaceId(placeId);
-    navigation.navigate('BusinessDetail', { place, originLabel: origin.label });
-  }
+  // Stable, so that a pan or a selection does not re-render every row.
+  const originLabel = origin?.label ?? '';
+  const openPlace = useCallback(
+    (place: Place) => {
+      setSelectedPlaceId(place.id);
+      mapRef.current?.revealCoordinate(place);
+      navigation.navigate('BusinessDetail', { place, originLabel });
+    },
+    [navigation, originLabel],
+  );
 
-  function openListedPlace(place: Place): void {
-    mapRef.current?.revealCoordinate(place);
-    openPlace(place.id);
+  function handlePinPress(pinId: string): void {
+    const place = places.find(({ id }) => id === pinId);
+    if (place) openPlace(place);
   }
 
   function showAllPlaces(): void {
@@ -100,7 +104,7 @@ export function NearbyPane({ navigation, topInset, routePoint }: NearbyPaneProps
         insets={insets}
         pins={origin ? createNearbyPins(origin, places, selectedPlaceId) : []}
         onPress={() => Keyboard.dismiss()}
-        onPinPress={openPlace}
+        onPinPress={handlePinPress}
         onPanStart={() => Keyboard.dismiss()}
         onPanEnd={(focus) => setPan({ from: center, to: focus })}
       />
@@ -131,7 +135,7 @@ export function NearbyPane({ navigation, topInset, routePoint }: NearbyPaneProps
         lookup={lookup}
         selectedPlaceId={selectedPlaceId}
         topInset={insets.top}
-        onPlacePress={openListedPlace}
+        onPlacePress={openPlace}
         onHeightChange={setSheetHeight}
       />
     </>

@@ -1,5 +1,5 @@
 import type { Place } from '@thereby/contract';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
@@ -19,7 +19,12 @@ interface PlaceRowProps {
   onPress: (place: Place) => void;
 }
 
-export function PlaceRow({ place, unit, selected, onPress }: PlaceRowProps): ReactElement {
+export const PlaceRow = memo(function PlaceRow({
+  place,
+  unit,
+  selected,
+  onPress,
+}: PlaceRowProps): ReactElement {
   const styles = useStyles();
   const distance = formatPlaceDistance(place.distanceM, unit);
   return (
@@ -48,7 +53,7 @@ export function PlaceRow({ place, unit, selected, onPress }: PlaceRowProps): Rea
       <Icon name="chevron-forward" color="hint" size={sizes.smallIcon} />
     </Touchable>
   );
-}
+});
 
 const useStyles = createStyleHook(({ colors }) => ({
   row: {
