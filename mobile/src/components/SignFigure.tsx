@@ -5,6 +5,7 @@ import { typography } from '@/theme';
 
 import { AppText } from './AppText';
 
+const NO_BREAK_SPACE = '\u00a0';
 const MAX_DIGIT_SCALE = 1.2;
 /** The most characters that fit a 320-point screen at the sign's type size. */
 const MAX_LARGE_VALUE_LENGTH = 7;
@@ -47,7 +48,7 @@ export function SignFigure({
           <AppText
             variant={isValueLarge ? 'title' : 'heading'}
             color="onSign"
-          >{` ${suffix}`}</AppText>
+          >{` ${suffix.replaceAll(' ', NO_BREAK_SPACE)}`}</AppText>
         )}
       </AppText>
       <AppText variant={captionVariant} color="onSign">

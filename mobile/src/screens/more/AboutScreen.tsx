@@ -14,8 +14,7 @@ import { SectionHeading } from './SectionHeading';
 
 export function AboutScreen({ navigation }: MoreScreenProps<'About'>): ReactElement {
   const { appInfo } = useServices();
-  const openPage = useWebPageOpener();
-
+  const openWebPage = useWebPageOpener();
   return (
     <Page title="About" onBack={() => navigation.goBack()}>
       <GuideSign>
@@ -51,7 +50,7 @@ export function AboutScreen({ navigation }: MoreScreenProps<'About'>): ReactElem
             key={url}
             {...rowProps}
             trailingIcon="open-outline"
-            onPress={() => openPage(url)}
+            onPress={() => openWebPage(url)}
           />
         ))}
       </ListGroup>

@@ -25,13 +25,13 @@ export function MoreMenuScreen({ navigation }: MoreScreenProps<'MoreMenu'>): Rea
         <ListRow
           icon="calculator-outline"
           title="More calculators"
-          detail="When to leave, fill-ups, splitting costs"
+          detail="Departure, fill-up and cost split"
           onPress={() => navigation.navigate('CalculatorList')}
         />
         <ListRow
           icon="book-outline"
           title="Blog"
-          detail="Short guides to planning a long drive"
+          detail="Short guides for long drives"
           onPress={() => navigation.navigate('Blog')}
         />
       </ListGroup>
@@ -54,7 +54,7 @@ export function MoreMenuScreen({ navigation }: MoreScreenProps<'MoreMenu'>): Rea
         <ListRow
           icon="chatbubble-ellipses-outline"
           title="Feedback"
-          detail="Report a problem or suggest an idea"
+          detail="Send us a problem or an idea"
           onPress={() => navigation.navigate('Feedback')}
         />
         <ListRow

@@ -6,6 +6,7 @@ import { Card } from '@/components/Card';
 import { GuideSign } from '@/components/GuideSign';
 import { Icon, type IconName } from '@/components/Icon';
 import { Touchable } from '@/components/Touchable';
+import { useIsCompact } from '@/components/useIsCompact';
 import { sizes, spacing } from '@/theme';
 
 interface TopicCardProps {
@@ -17,6 +18,8 @@ interface TopicCardProps {
 
 /** Opens a guide or a calculator. */
 export function TopicCard({ icon, title, summary, onPress }: TopicCardProps): ReactElement {
+  // The chevron gives its width to the title on a narrow phone or with large text.
+  const isCompact = useIsCompact();
   return (
     <Touchable onPress={() => onPress()}>
       <Card style={styles.card}>
@@ -29,7 +32,7 @@ export function TopicCard({ icon, title, summary, onPress }: TopicCardProps): Re
             {summary}
           </AppText>
         </View>
-        <Icon name="chevron-forward" color="hint" size={sizes.smallIcon} />
+        {!isCompact && <Icon name="chevron-forward" color="hint" size={sizes.smallIcon} />}
       </Card>
     </Touchable>
   );

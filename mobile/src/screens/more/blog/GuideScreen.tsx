@@ -21,7 +21,7 @@ export function GuideScreen({ navigation, route }: MoreScreenProps<'Guide'>): Re
   const guides = useGuides();
   const { guideId } = route.params;
   const { title, ruleOfThumb, sections } = guides[guideId];
-  const nextGuideId = GUIDE_IDS[GUIDE_IDS.indexOf(guideId) + 1];
+  const nextGuideId = GUIDE_IDS[GUIDE_IDS.indexOf(guideId) + 1] ?? GUIDE_IDS[0];
   return (
     <Page title="Blog" onBack={() => navigation.goBack()}>
       <AppText role="heading" variant="title">
@@ -47,15 +47,11 @@ export function GuideScreen({ navigation, route }: MoreScreenProps<'Guide'>): Re
           {bars && <GuideBars bars={bars} />}
         </Fragment>
       ))}
-      {nextGuideId && (
-        <>
-          <SectionHeading>Read next</SectionHeading>
-          <TopicCard
-            {...guides[nextGuideId]}
-            onPress={() => navigation.replace('Guide', { guideId: nextGuideId })}
-          />
-        </>
-      )}
+      <SectionHeading>Read next</SectionHeading>
+      <TopicCard
+        {...guides[nextGuideId]}
+        onPress={() => navigation.replace('Guide', { guideId: nextGuideId })}
+      />
     </Page>
   );
 }
