@@ -2,6 +2,7 @@ import { readBuildSettings } from './buildSettings';
 
 beforeEach(() => {
   Object.assign(process.env, {
+    NODE_ENV: 'test',
     EXPO_PUBLIC_API_URL: 'https://api.example.com',
     EXPO_PUBLIC_CONTACT_EMAIL: 'contact@example.com',
     EXPO_PUBLIC_APP_URL: 'https://example.com/app',
@@ -39,4 +40,19 @@ test.each([
   process.env[name] = value;
 
   expect(readBuildSettings).toThrow(`${name} must be ${expectedForm}, but is "${value}"`);
+});
+
+test('development accepts a cleartext API URL', () => {
+  process.env.EXPO_PUBLIC_API_URL = 'http://localhost:3000';
+
+  expect(readBuildSettings().apiUrl).toBe('http://localhost:3000');
+});
+
+test('a release build refuses a cleartext API URL', () => {
+  Object.assign(process.env, {
+    NODE_ENV: 'production',
+    EXPO_PUBLIC_API_URL: 'http://localhost:3000',
+  });
+
+  expect(readBuildSettings).toThrow('EXPO_PUBLIC_API_URL must use https');
 });

@@ -15,7 +15,13 @@ const urlSchema = v.pipe(
 );
 
 const environmentSchema = v.object({
-  EXPO_PUBLIC_API_URL: urlSchema,
+  EXPO_PUBLIC_API_URL: v.pipe(
+    urlSchema,
+    v.check(
+      (url) => process.env.NODE_ENV !== 'production' || !url.startsWith('http:'),
+      'must use https, since a release build blocks cleartext requests',
+    ),
+  ),
   EXPO_PUBLIC_CONTACT_EMAIL: v.pipe(
     requiredSchema,
     v.email(({ received }) => `must be one email address, but is ${received}`),
@@ -23,7 +29,7 @@ const environmentSchema = v.object({
   EXPO_PUBLIC_APP_URL: v.optional(urlSchema),
 });
 
-/** Throws on a missing or malformed variable. app.config.ts calls it too, which fails the build. */
+/** Throws on a missing or malformed variable. metro.config.ts calls it to fail the build. */
 export function readBuildSettings(): BuildSettings {
   // Expo inlines a variable only where `process.env.NAME` is written out. Empty counts as unset.
   const { success, output, issues } = v.safeParse(environmentSchema, {
