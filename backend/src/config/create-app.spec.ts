@@ -99,9 +99,18 @@ describe('requests', () => {
 
   it('sets security headers', () => get('/health').expect('X-Content-Type-Options', 'nosniff'));
 
-  it('compresses a long route', async () => {
-    engine.findRoute.mockResolvedValue({ polyline: Array(500).fill({ lat: 1, lon: 2 }) });
-    await get('/route?from=1,2&to=3,4').expect('Content-Encoding', 'gzip');
+  it.each(['gzip', 'identity'])('sends a route in the accepted encoding %s', async (encoding) => {
+    const route = { distanceMeters: 1, durationSec: 1, polyline: [{ lat: 1, lon: 2 }] };
+    engine.findRoute.mockResolvedValue(route);
+    const { headers } = await get('/route?from=1,2&to=3,4')
+      .set('Accept-Encoding', encoding)
+      .expect(200, route);
+    expect(headers['content-encoding'] ?? 'identity').toBe(encoding);
+  });
+
+  it('compresses a long list of places', async () => {
+    engine.findPlaces.mockResolvedValue(Array(50).fill(DENVER));
+    await get('/nearby?lat=1&lon=2&category=atm').expect('Content-Encoding', 'gzip');
   });
 
   it('responds to /health with 503 when the engines are down', async () => {
