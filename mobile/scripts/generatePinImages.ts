@@ -2,7 +2,6 @@
 import { mkdirSync, rmSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
-import ioniconCodePoints from '@expo/vector-icons/build/vendor/react-native-vector-icons/glyphmaps/Ionicons.json';
 import { Resvg } from '@resvg/resvg-js';
 import { CATEGORIES, type Category } from '@thereby/contract';
 import UPNG from 'upng-js';
@@ -17,11 +16,13 @@ import { getPinImageName, getPinImageSize } from '@/platform/map/pinImageSpec';
 import type { MapPinIcon } from '@/services/mapView';
 import { LIGHT_PALETTE as colors } from '@/theme/palettes';
 
+import { IONICON_CODE_POINTS, IONICONS_FONT_PATH } from './ionicons';
+
 const IMAGE_DIRECTORY = path.join(__dirname, '../assets/pins');
 const MODULE_PATH = path.join(__dirname, '../src/platform/map/pinImages.generated.ts');
 const FONT_FILES = [
   require.resolve('@expo-google-fonts/barlow/700Bold/Barlow_700Bold.ttf'),
-  require.resolve('@expo/vector-icons/build/vendor/react-native-vector-icons/Fonts/Ionicons.ttf'),
+  IONICONS_FONT_PATH,
 ];
 const PIXEL_RATIOS = [2, 3];
 const PALETTE_COLOR_COUNT = 48;
@@ -54,7 +55,7 @@ function drawLabel(text: string, fill: string): string {
 function drawCategoryGlyph(category: Category, size: number): string {
   const glyph = CATEGORY_GLYPHS[category];
   if (typeof glyph === 'string') {
-    return `<text y="${size * 0.375}" font-family="Ionicons" font-size="${size}" text-anchor="middle" fill="${colors.onPin}">&#${ioniconCodePoints[glyph]};</text>`;
+    return `<text y="${size * 0.375}" font-family="Ionicons" font-size="${size}" text-anchor="middle" fill="${colors.onPin}">&#${IONICON_CODE_POINTS[glyph]};</text>`;
   }
   return `<g transform="translate(${-size / 2} ${-size / 2}) scale(${size / GLYPH_GRID_SIZE})" stroke="${colors.onPin}" stroke-width="${GLYPH_STROKE_WIDTH * 1.25}" stroke-linecap="round" stroke-linejoin="round">
     <path d="${glyph.body}" fill="${colors.onPin}"/><path d="${glyph.strokes}" fill="none"/></g>`;

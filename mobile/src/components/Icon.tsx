@@ -1,8 +1,9 @@
-import Ionicons from '@expo/vector-icons/Ionicons';
 import type { ReactElement } from 'react';
 
 import { type ColorName, sizes, useTheme } from '@/theme';
+import { Ionicons } from '@/theme/iconSet';
 
+/** To use another Ionicon, write its name and run `npm run generate:icons -w mobile`. */
 export type IconName = keyof typeof Ionicons.glyphMap;
 
 interface IconProps {
