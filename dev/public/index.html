@@ -35,6 +35,10 @@
       textarea {
         outline: none;
       }
+      /* A multiline input grows with its text on a phone. */
+      textarea {
+        field-sizing: content;
+      }
 
       @media (min-width: 1000px) {
         html {

@@ -31,6 +31,8 @@ export function LeafletMapView(props: MapViewProps): ReactElement {
         zoomSnap: 0,
         // Leaflet throws if the map is removed during this animation. `flyTo` still animates.
         zoomAnimation: false,
+        // The fade reads the wall clock, so tiles would stay invisible while a test fixes the time.
+        fadeAnimation: false,
         zoomControl: false,
         attributionControl: false,
         trackResize: false,
