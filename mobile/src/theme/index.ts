@@ -1,4 +1,4 @@
-export type { ColorName, Palette } from './palettes';
+export type { ColorName } from './palettes';
 export * from './ThemeProvider';
 export * from './tokens';
 export * from './useTheme';
