@@ -1,11 +1,12 @@
-import { type Coords, type DoneCallback, GridLayer } from 'leaflet';
+import { type Coords, type DoneCallback, GridLayer, type LeafletEventHandlerFn } from 'leaflet';
 
 import { getCellZoom, loadCell } from './basemapCells';
 import { type BasemapCell, CELL_EXTENT, type LayerName } from './basemapFormat';
 import type { BasemapPalette } from './basemapPalettes';
 import { drawStreets, MIN_STREET_ZOOM, TILE_SIZE } from './drawStreets';
 
-const PIXEL_RATIO = 2;
+/** At least 1.5, because a fractional zoom enlarges a tile by up to √2. */
+const PIXEL_RATIO = window.devicePixelRatio > 1 ? 2 : 1.5;
 
 /** Draws land, water and borders on canvas tiles. */
 export class BasemapLayer extends GridLayer {
@@ -14,6 +15,13 @@ export class BasemapLayer extends GridLayer {
   constructor(palette: BasemapPalette) {
     super({ updateWhenIdle: false });
     this.palette = palette;
+  }
+
+  /** Without `viewprereset`, which discards every tile whenever the camera jumps. */
+  override getEvents(): Record<string, LeafletEventHandlerFn> {
+    const events = { ...super.getEvents?.() };
+    delete events.viewprereset;
+    return events;
   }
 
   protected override createTile(tile: Coords, done: DoneCallback): HTMLElement {
