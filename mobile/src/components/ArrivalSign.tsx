@@ -12,6 +12,8 @@ import { GuideSign } from './GuideSign';
 import { Row } from './Row';
 import { SignTime } from './SignTime';
 
+const MAX_HEADING_SCALE = 1.4;
+
 interface ArrivalSignProps {
   trip: CalculatedTrip;
   locale: DeviceLocale;
@@ -30,23 +32,31 @@ export function ArrivalSign({
   const startArrival = formatDateTime(result.arriveStart, locale);
   return (
     <GuideSign size={size}>
-      <Row style={styles.heading}>
-        <View style={styles.destination}>
-          <AppText variant={headingVariant} color="onSign" numberOfLines={2}>
+      <View>
+        <Row style={styles.heading}>
+          <AppText
+            variant={headingVariant}
+            color="onSign"
+            numberOfLines={2}
+            maxFontSizeMultiplier={MAX_HEADING_SCALE}
+            style={styles.destination}
+          >
             {route?.end.label ?? 'Your destination'}
           </AppText>
-          {route && (
-            <AppText
-              variant="hint"
-              color="onSign"
-              numberOfLines={2}
-            >{`from ${route.start.label}`}</AppText>
-          )}
-        </View>
-        <AppText variant={headingVariant} color="onSign">
-          {formatDistance(input.distance, input.distanceUnit)}
-        </AppText>
-      </Row>
+          <AppText
+            variant={headingVariant}
+            color="onSign"
+            maxFontSizeMultiplier={MAX_HEADING_SCALE}
+          >
+            {formatDistance(input.distance, input.distanceUnit)}
+          </AppText>
+        </Row>
+        {route && (
+          <AppText variant="hint" color="onSign" numberOfLines={1}>
+            from {route.start.label}
+          </AppText>
+        )}
+      </View>
       <SignTime
         lead="There by"
         reading={result.arriveDest}

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 
 import { type ColorName, sizes, useTheme } from '@/theme';
 import { Ionicons } from '@/theme/iconSet';
@@ -13,7 +13,11 @@ interface IconProps {
 }
 
 /** Decorative: the control around it carries the accessible name. */
-export function Icon({ name, color = 'action', size = sizes.icon }: IconProps): ReactElement {
+export const Icon = memo(function Icon({
+  name,
+  color = 'action',
+  size = sizes.icon,
+}: IconProps): ReactElement {
   const { colors } = useTheme();
   return <Ionicons name={name} color={colors[color]} size={size} aria-hidden />;
-}
+});

@@ -24,6 +24,6 @@ export function FieldHint({ action, children }: FieldHintProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  text: { flex: 1 },
+  text: { flex: 1, minWidth: 0 },
   action: { maxWidth: '60%', marginVertical: -spacing.sm },
 });

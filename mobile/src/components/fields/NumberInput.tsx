@@ -34,6 +34,7 @@ export function NumberInput({ unit, ...inputProps }: NumberInputProps): ReactEle
       <TextInput
         selectTextOnFocus
         autoComplete="off"
+        autoCorrect={false}
         returnKeyType="done"
         maxFontSizeMultiplier={MAX_TEXT_SCALE}
         accessibilityValue={{ text: `${inputProps.value || 'empty'} ${unit}` }}

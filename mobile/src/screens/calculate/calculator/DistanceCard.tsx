@@ -17,12 +17,23 @@ import type { FieldCardProps } from './cardProps';
 import { ConversionHint } from './ConversionHint';
 import { MeasureInput } from './MeasureInput';
 
+const FindDistanceLink = memo(function FindDistanceLink(): ReactElement {
+  const navigation = useNavigation<NativeStackNavigationProp<CalculateParamList>>();
+  return (
+    <Button
+      variant="link"
+      icon="navigate-outline"
+      label="Find distance"
+      onPress={() => navigation.navigate('Distance')}
+    />
+  );
+});
+
 export const DistanceCard = memo(function DistanceCard({
   scroller,
   error,
 }: FieldCardProps): ReactElement {
   const dispatch = useAppDispatch();
-  const navigation = useNavigation<NativeStackNavigationProp<CalculateParamList>>();
   const unit = useDraft((draft) => draft.distanceUnit);
   const route = useDraft((draft) => draft.route);
   const isTyped = useDraft((draft) => draft.distance.unit !== 'm');
@@ -33,14 +44,7 @@ export const DistanceCard = memo(function DistanceCard({
         ref={scroller.attachField('distance')}
         label="Distance"
         help={`How far you will drive, one way, in ${DISTANCE_NAMES[unit]}: up to ${MAX_DISTANCE} ${unit}. If you don’t know it, Find distance works it out from two addresses.`}
-        accessory={
-          <Button
-            variant="link"
-            icon="navigate-outline"
-            label="Find distance"
-            onPress={() => navigation.navigate('Distance')}
-          />
-        }
+        accessory={<FindDistanceLink />}
         unit={unit}
         error={error}
       />

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
@@ -15,19 +15,21 @@ import { createStyleHook, radius, sizes, spacing } from '@/theme';
 const MAX_COMPACT_COLUMNS = 3;
 const MAX_LABEL_SCALE = 1.4;
 
-export function SpeedPresets(): ReactElement {
+export const SpeedPresets = memo(function SpeedPresets(): ReactElement {
   const styles = useStyles();
   const dispatch = useAppDispatch();
   const isCompact = useIsCompact();
   const unit = useDraft((draft) => draft.distanceUnit);
   const route = useDraft((draft) => draft.route);
-  const shownSpeed = useDraft((draft) => Number(getShownText(draft, 'speed')));
   const presets = getSpeedPresets(unit, route);
+  const selectedSpeed = useDraft(
+    (draft) => presets.find(({ speed }) => speed === Number(getShownText(draft, 'speed')))?.speed,
+  );
   const isWrapped = isCompact && presets.length > MAX_COMPACT_COLUMNS;
   return (
     <View role="radiogroup" aria-label="Speed presets" style={styles.presets}>
       {presets.map(({ label, speed }) => {
-        const isSelected = speed === shownSpeed;
+        const isSelected = speed === selectedSpeed;
         return (
           <Touchable
             key={label}
@@ -53,7 +55,7 @@ export function SpeedPresets(): ReactElement {
       })}
     </View>
   );
-}
+});
 
 const useStyles = createStyleHook(({ colors }) => ({
   presets: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
