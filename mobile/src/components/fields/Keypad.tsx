@@ -20,7 +20,7 @@ interface KeypadProps {
   message: string | undefined;
   headerAction?: ReactNode;
   /** Short lines beside the value. */
-  details?: string[];
+  details?: ReactNode[];
   onEdit: (editedText: string) => void;
   onClose: () => void;
 }
@@ -55,8 +55,8 @@ export function Keypad({
           {unit}
         </AppText>
         <View style={styles.details}>
-          {details.map((detail) => (
-            <AppText key={detail} variant="hint" color="hint" tabular>
+          {details.map((detail, index) => (
+            <AppText key={index} variant="hint" color="hint" tabular>
               {detail}
             </AppText>
           ))}

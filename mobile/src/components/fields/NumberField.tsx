@@ -23,7 +23,7 @@ export interface NumberFieldProps extends FieldProps {
   /** Adds − and + buttons. Returns the value one step away, or `null` at a limit. */
   getSteppedValue?: (direction: 1 | -1) => number | null;
   keypadAction?: ReactNode;
-  keypadDetails?: string[];
+  keypadDetails?: ReactNode[];
 }
 
 /** A numeric field with its tooltip and popup keypad. */

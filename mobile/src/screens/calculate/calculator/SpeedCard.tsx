@@ -1,5 +1,4 @@
 import { memo, type ReactElement } from 'react';
-import { shallowEqual } from 'react-redux';
 
 import { Card } from '@/components/Card';
 import { FieldHint } from '@/components/fields/FieldHint';
@@ -21,6 +20,11 @@ import { SpeedPresets } from './SpeedPresets';
 import { SpeedTradeOff } from './SpeedTradeOff';
 import { UnitToggle } from './UnitToggle';
 
+function DrivingTime(): string | null {
+  const effect = useAppSelector(selectSpeedEffect);
+  return effect && `${formatDuration(effect.driveMin)} driving`;
+}
+
 export const SpeedCard = memo(function SpeedCard({
   scroller,
   error,
@@ -30,7 +34,6 @@ export const SpeedCard = memo(function SpeedCard({
   const shownText = useDraft((draft) => getShownText(draft, 'speed'));
   const equivalent = useDraft(formatOtherUnitSpeed);
   const isUnlikely = useDraft(isUnlikelyMph);
-  const effect = useAppSelector(selectSpeedEffect, shallowEqual);
   const unitLabel = SPEED_LABELS[unit];
   return (
     <Card variant="form">
@@ -44,9 +47,7 @@ export const SpeedCard = memo(function SpeedCard({
         error={error}
         getSteppedValue={(direction) => stepSpeed(shownText, unit, direction)}
         keypadAction={<UnitToggle quantity="speed" />}
-        keypadDetails={
-          effect ? [equivalent, `${formatDuration(effect.driveMin)} driving`] : [equivalent]
-        }
+        keypadDetails={[equivalent, <DrivingTime />]}
       />
       <ConversionHint field="speed" unitLabel={unitLabel} />
       {isUnlikely && (
@@ -57,7 +58,7 @@ export const SpeedCard = memo(function SpeedCard({
         </FieldHint>
       )}
       <SpeedPresets />
-      {effect && <SpeedTradeOff {...effect} />}
+      <SpeedTradeOff />
     </Card>
   );
 });

@@ -4,8 +4,9 @@ import { AppText } from '@/components/AppText';
 import { FieldHint } from '@/components/fields/FieldHint';
 import { describeDuration } from '@/domain/duration';
 import { formatSpeed } from '@/domain/quantityFormat';
-import type { SpeedEffect } from '@/domain/speedEntry';
+import { useAppSelector } from '@/hooks/useAppStore';
 import { useDraft } from '@/hooks/useDraft';
+import { selectSpeedEffect } from '@/store/tripSelectors';
 
 function Minutes({ count, color }: { count: number; color: 'lost' | 'saved' }): ReactElement {
   return (
@@ -16,10 +17,8 @@ function Minutes({ count, color }: { count: number; color: 'lost' | 'saved' }): 
 }
 
 /** What one chart increment slower costs, and one faster saves. */
-export function SpeedTradeOff({
-  slowerCostMin,
-  fasterSavingMin,
-}: SpeedEffect): ReactElement | null {
+export function SpeedTradeOff(): ReactElement | null {
+  const { slowerCostMin = null, fasterSavingMin = null } = useAppSelector(selectSpeedEffect) ?? {};
   const increment = useDraft((draft) =>
     formatSpeed(Number(draft.chartIncrement), draft.distanceUnit),
   );

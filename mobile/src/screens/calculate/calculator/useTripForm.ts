@@ -26,9 +26,14 @@ const resolveTripErrors: Resolver<TripDraft> = (draft) => {
   return { values: {}, errors: Object.fromEntries(errors.map((error) => [error.field, error])) };
 };
 
+function hasSameErrors(first: TripDraft, second: TripDraft): boolean {
+  return JSON.stringify(validateTrip(first)) === JSON.stringify(validateTrip(second));
+}
+
 /** The store owns the values, which other screens edit too. The form owns their messages. */
 export function useTripForm({ onValid, onInvalid }: TripFormHandlers): TripForm {
-  const draft = useAppSelector(selectDraft);
+  // An edit that changes no message does not re-render the screen around its field.
+  const draft = useAppSelector(selectDraft, hasSameErrors);
   const { formState, handleSubmit, reset, trigger } = useForm({
     values: draft,
     resolver: resolveTripErrors,
