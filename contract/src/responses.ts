@@ -4,11 +4,25 @@ import { CATEGORIES } from './categories';
 
 const nonNegativeSchema = v.pipe(v.number(), v.finite(), v.minValue(0));
 
+const isLatitude = (value: unknown): boolean => typeof value === 'number' && Math.abs(value) <= 90;
+const isLongitude = (value: unknown): boolean =>
+  typeof value === 'number' && Math.abs(value) <= 180;
+
 export const coordinateSchema = v.object({
-  lat: v.pipe(v.number(), v.minValue(-90), v.maxValue(90)),
-  lon: v.pipe(v.number(), v.minValue(-180), v.maxValue(180)),
+  lat: v.custom<number>(isLatitude),
+  lon: v.custom<number>(isLongitude),
 });
 export type Coordinate = v.InferOutput<typeof coordinateSchema>;
+
+// Checked in place: `v.array(coordinateSchema)` would copy each of a long route's points.
+const polylineSchema = v.custom<Coordinate[]>(
+  (points) =>
+    Array.isArray(points) &&
+    points.length > 0 &&
+    points.every(
+      (point: Partial<Coordinate> | null) => isLatitude(point?.lat) && isLongitude(point?.lon),
+    ),
+);
 
 /** Body of `GET /geocode?q=`. */
 export const geocodeResponseSchema = v.object({
@@ -21,7 +35,7 @@ export type GeocodeResponse = v.InferOutput<typeof geocodeResponseSchema>;
 export const routeResponseSchema = v.object({
   distanceMeters: nonNegativeSchema,
   durationSec: nonNegativeSchema,
-  polyline: v.pipe(v.array(coordinateSchema), v.minLength(1)),
+  polyline: polylineSchema,
 });
 export type RouteResponse = v.InferOutput<typeof routeResponseSchema>;
 

@@ -7,6 +7,7 @@ import { clamp, fromWorldPoint, type Point, toWorldPoint, wrapLongitude } from '
 export const MAX_VERTEX_COUNT = 3000;
 
 const EQUATOR_METERS = 40_075_017;
+const RULER_RANGE_DEGREES = 0.01;
 const MIN_TOLERANCE_METERS = 1;
 /** The first tolerance tried, as a fraction of the line's length: 5 m for 1,000 km. */
 const RELATIVE_TOLERANCE = 5e-6;
@@ -39,9 +40,14 @@ function toLonLat({ lat, lon }: Coordinate): [number, number] {
 function measurePath(path: readonly Coordinate[]): MeasuredPoint[] {
   let metersFromStart = 0;
   let unwrappedLon = 0;
+  let rulerLat = 0;
+  let ruler = new CheapRuler(rulerLat, 'meters');
   return path.map((coordinate, index) => {
     // A ruler is accurate only near the latitude that it was made for.
-    const ruler = new CheapRuler(coordinate.lat, 'meters');
+    if (Math.abs(coordinate.lat - rulerLat) > RULER_RANGE_DEGREES) {
+      rulerLat = coordinate.lat;
+      ruler = new CheapRuler(rulerLat, 'meters');
+    }
     metersFromStart += ruler.distance(
       toLonLat(path[index - 1] ?? coordinate),
       toLonLat(coordinate),

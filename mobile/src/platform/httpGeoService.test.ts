@@ -79,6 +79,15 @@ test('a body of the wrong shape rejects', async () => {
   await expect(geo.geocodeAddress('Denver')).rejects.toThrow('91');
 });
 
+test.each([[[]], [[null]], [[{ lat: 91, lon: 0 }]], [[{ lat: 40, lon: '-105' }]]])(
+  'a route with the polyline %j rejects',
+  async (polyline) => {
+    mockResponse(200, { distanceMeters: 1000, durationSec: 60, polyline });
+
+    await expect(geo.findRoute(TOWNS.denver, TOWNS.denver)).rejects.toThrow('Invalid type');
+  },
+);
+
 test('without a connection nothing is sent', async () => {
   NetInfo.refresh.mockResolvedValue({ isConnected: false });
 
