@@ -24,7 +24,7 @@ export class RouteController {
 
     if (response.req.acceptsEncodings('gzip')) {
       // Faster than the middleware, which makes round trips to the thread pool that routes occupy.
-      const body = gzipSync(JSON.stringify(route), { level: 2 });
+      const body = gzipSync(JSON.stringify(route), { level: 1 });
       response.type('json').set('Content-Encoding', 'gzip').send(body);
     } else {
       response.json(route);
