@@ -22,7 +22,7 @@ async function expectCentered({ app, nearby }, pinName) {
   }).toPass({ timeout: 15_000 });
 }
 
-test.describe('acceptance 11: Nearby with location denied', () => {
+test.describe('Nearby with location denied', () => {
   test.use({ permissions: [] });
 
   test('shows a banner and asks for a place', async ({ app, nearby }) => {
@@ -35,7 +35,7 @@ test.describe('acceptance 11: Nearby with location denied', () => {
 
     await nearby.searchAddress('memphis');
     await expect(app.getText('Within 3.1 mi of Memphis, TN')).toBeVisible();
-    await expectCentered({ app, nearby }, 'Search center');
+    await expectCentered({ app, nearby }, 'Search centre');
   });
 
   test('shows a banner and centres on the saved start address', async ({
@@ -50,7 +50,7 @@ test.describe('acceptance 11: Nearby with location denied', () => {
     await expect(app.getText(DENIED_MESSAGE)).toBeVisible();
     await expect(app.getText('Within 3.1 mi of your start (Chicago, IL)')).toBeVisible();
     await expect(nearby.rows.first()).toBeVisible();
-    await expectCentered({ app, nearby }, 'Search center');
+    await expectCentered({ app, nearby }, 'Search centre');
   });
 });
 
@@ -97,7 +97,7 @@ test.describe('with location allowed', () => {
       app.pressButton('Search this area'),
     ]);
     expect(Number(new URL(request.url()).searchParams.get('lon'))).toBeLessThan(-104.97);
-    await expectCentered({ app, nearby }, 'Search center');
+    await expectCentered({ app, nearby }, 'Search centre');
     await expect(app.getButton('Search this area')).toBeHidden();
   });
 

@@ -24,7 +24,7 @@ export function createNearbyPins(
     id: 'search-origin',
     coordinate: origin.coordinate,
     icon: { kind: isPosition ? 'position' : 'marker' },
-    accessibilityLabel: isPosition ? 'Your location' : 'Search center',
+    accessibilityLabel: isPosition ? 'Your location' : 'Search centre',
   };
   const stackedPlaces = [
     ...places.filter(({ id }) => id !== selectedPlaceId).reverse(),
